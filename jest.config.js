@@ -1,0 +1,24 @@
+const untranspiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@rnmapbox',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@?expo',
+  'toastify-react-native',
+  'rn-swipe-button',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: [
+    '/node_modules/',
+    '<rootDir>/server/',
+    '<rootDir>/integration/',
+    '<rootDir>/e2e/',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/server/'],
+  transformIgnorePatterns: [`/node_modules/(?!(${untranspiledPackages.join('|')}))`],
+};
