@@ -1,0 +1,18 @@
+import type { Logger } from 'pino';
+import { createCallerLoader } from './auth/sessions.js';
+import { createTokens } from './auth/tokens.js';
+import type { Config } from './config.js';
+import type { Database } from './database/database.js';
+
+export type Dependencies = Awaited<ReturnType<typeof createDependencies>>;
+
+/** Creates what lives as long as the server and is shared by its handlers. */
+export async function createDependencies(config: Config, database: Database, logger: Logger) {
+  return {
+    config,
+    database,
+    logger,
+    tokens: await createTokens(config.jwtSecret),
+    loadCaller: createCallerLoader(database),
+  };
+}

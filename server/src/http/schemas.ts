@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+/** Lower-cased as PostgreSQL returns it, so that IDs compare equal. */
+export const idSchema = z.guid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** Any time that a wrong device clock can show is valid. PostgreSQL has no year 0. */
+export const instantSchema = z.iso.datetime().max(40).refine(hasStorableYear, 'Invalid year');
+export const dateSchema = z.iso.date().refine(hasStorableYear, 'Invalid year');
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+/** Text that PostgreSQL can store: no NUL, and half of a truncated emoji becomes U+FFFD. */
+export function createTextSchema(minLength: number, maxLength: number) {
+  return z
+    .string()
+    .min(minLength)
+    .max(maxLength)
+    .refine((text) => !text.includes('\0'), 'Must not contain a NUL character')
+    .overwrite((text) => text.toWellFormed());
+}
+
+/** Names the first invalid field, for example "lat: Too big: expected number to be <=90". */
+export function describeValidationError({ issues: [issue] }: z.ZodError): string {
+  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
+}
+
+function hasStorableYear(isoText: string): boolean {
+  return !isoText.startsWith('0000');
+}
