@@ -1,0 +1,116 @@
+import type { Ref } from 'react';
+import {
+  StyleSheet,
+  View,
+  type TextInput as NativeTextInput,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { RADII, SPACING, TEXT_VARIANTS } from '@/constants/theme';
+import { useAppTheme } from '@/context/theme';
+
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'label' | 'left' | 'right' | 'mode' | 'style' | 'ref'
+> {
+  label: string;
+  /** Shows `label` as a placeholder instead of floating it above the text. */
+  isLabelInline?: boolean;
+  /** Shown under the field, which turns red. */
+  errorText?: string;
+  /** Shown under the field at the right, such as a character count. */
+  hintText?: string;
+  leadingIcon?: IconName;
+  /** A unit, such as "km". */
+  suffix?: string;
+  /** A button at the end of the field. Replaces `suffix`. */
+  action?: { icon: IconName; label: string; onPress(): void };
+  /** Set inside a `Card`, so that the floating label has the card's background. */
+  isOnCard?: boolean;
+  style?: StyleProp<ViewStyle>;
+  inputStyle?: TextInputProps['style'];
+  ref?: Ref<NativeTextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelInline = false,
+  errorText,
+  hintText,
+  leadingIcon,
+  suffix,
+  action,
+  isOnCard = false,
+  style,
+  inputStyle,
+  ...inputProps
+}: TextFieldProps) {
+  const { name, colors, textScale } = useAppTheme();
+  const backgroundColor = isOnCard ? colors.card : colors.background;
+  return (
+    <View style={style}>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        label={isLabelInline ? undefined : label}
+        placeholder={isLabelInline ? label : undefined}
+        error={Boolean(errorText)}
+        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
+        keyboardAppearance={name === 'night' ? 'dark' : 'light'}
+        outlineStyle={styles.outline}
+        style={[
+          { backgroundColor, fontSize: Math.round(TEXT_VARIANTS.bodyLarge.fontSize * textScale) },
+          inputStyle,
+        ]}
+        left={
+          leadingIcon && (
+            <TextInput.Icon
+              icon={() => <Icon name={leadingIcon} color="textSecondary" />}
+              aria-hidden
+              disabled
+            />
+          )
+        }
+        right={
+          action ? (
+            <TextInput.Icon
+              icon={() => <Icon name={action.icon} color="textSecondary" />}
+              accessibilityLabel={action.label}
+              forceTextInputFocus={false}
+              onPress={action.onPress}
+            />
+          ) : (
+            suffix && <TextInput.Affix text={suffix} />
+          )
+        }
+        {...inputProps}
+      />
+      {Boolean(errorText || hintText) && (
+        <View style={styles.footer}>
+          <AppText
+            variant="caption"
+            color="error"
+            role={errorText ? 'alert' : undefined}
+            style={styles.error}
+          >
+            {errorText}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" isNumeric>
+            {hintText}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADII.input },
+  footer: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.xs },
+  error: { flex: 1 },
+});
