@@ -8,6 +8,7 @@ const FIXED_COLORS = {
   sos: '#C81E1E',
   emergency: '#B71515',
   emergencyContainer: '#8F1010',
+  emergencyHeld: '#5C0808',
   onEmergency: '#FFFFFF',
   accent: '#09B8A9',
   scrim: '#000000',
@@ -112,3 +113,4 @@ export const TARGET_SIZES = { minimum: 48, button: 56, tripAction: 64, count: 80
 
 /** Forms and lists are centered at this width on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 640;
+export const MAX_FORM_WIDTH = 480;

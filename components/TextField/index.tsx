@@ -22,12 +22,15 @@ export interface TextFieldProps extends Omit<
   isLabelInline?: boolean;
   /** Shown under the field, which turns red. */
   errorText?: string;
+  /** Turns the field red when the message is shown elsewhere. */
+  isInvalid?: boolean;
   /** Shown under the field at the right, such as a character count. */
   hintText?: string;
   leadingIcon?: IconName;
+  trailingIcon?: IconName;
   /** A unit, such as "km". */
   suffix?: string;
-  /** A button at the end of the field. Replaces `suffix`. */
+  /** A button at the end of the field. */
   action?: { icon: IconName; label: string; onPress(): void };
   /** Set inside a `Card`, so that the floating label has the card's background. */
   isOnCard?: boolean;
@@ -40,8 +43,10 @@ export function TextField({
   label,
   isLabelInline = false,
   errorText,
+  isInvalid = false,
   hintText,
   leadingIcon,
+  trailingIcon,
   suffix,
   action,
   isOnCard = false,
@@ -58,7 +63,7 @@ export function TextField({
         aria-label={label}
         label={isLabelInline ? undefined : label}
         placeholder={isLabelInline ? label : undefined}
-        error={Boolean(errorText)}
+        error={isInvalid || Boolean(errorText)}
         allowFontScaling={false}
         maxFontSizeMultiplier={1}
         keyboardAppearance={name === 'night' ? 'dark' : 'light'}
@@ -67,27 +72,8 @@ export function TextField({
           { backgroundColor, fontSize: Math.round(TEXT_VARIANTS.bodyLarge.fontSize * textScale) },
           inputStyle,
         ]}
-        left={
-          leadingIcon && (
-            <TextInput.Icon
-              icon={() => <Icon name={leadingIcon} color="textSecondary" />}
-              aria-hidden
-              disabled
-            />
-          )
-        }
-        right={
-          action ? (
-            <TextInput.Icon
-              icon={() => <Icon name={action.icon} color="textSecondary" />}
-              accessibilityLabel={action.label}
-              forceTextInputFocus={false}
-              onPress={action.onPress}
-            />
-          ) : (
-            suffix && <TextInput.Affix text={suffix} />
-          )
-        }
+        left={leadingIcon && renderIcon(leadingIcon)}
+        right={renderTrailingAdornment({ action, trailingIcon, suffix })}
         {...inputProps}
       />
       {Boolean(errorText || hintText) && (
@@ -107,6 +93,26 @@ export function TextField({
       )}
     </View>
   );
+}
+
+// Paper recognizes an adornment by its element type, so these cannot be components.
+function renderIcon(name: IconName, action?: TextFieldProps['action']) {
+  return (
+    <TextInput.Icon
+      icon={() => <Icon name={name} color="textSecondary" />}
+      accessibilityLabel={action?.label}
+      aria-hidden={!action}
+      disabled={!action}
+      forceTextInputFocus={false}
+      onPress={action?.onPress}
+    />
+  );
+}
+
+function renderTrailingAdornment({ action, trailingIcon, suffix }: Partial<TextFieldProps>) {
+  if (action) return renderIcon(action.icon, action);
+  if (trailingIcon) return renderIcon(trailingIcon);
+  return suffix && <TextInput.Affix text={suffix} />;
 }
 
 const styles = StyleSheet.create({

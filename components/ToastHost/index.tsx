@@ -1,15 +1,13 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { PressTarget } from '@/components/PressTarget';
 import { MAX_CONTENT_WIDTH, RADII, SPACING, TONES, type Tone } from '@/constants/theme';
-import { useScreenChrome } from '@/context/screenChrome';
 import { useAppTheme } from '@/context/theme';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useOverlayTop } from '@/hooks/useOverlayTop';
 
 const TOAST_DURATION_MS = 6000;
 
@@ -32,9 +30,7 @@ const TOAST_CONFIG = { default: ({ props }: { props: ToastContent }) => <ToastCa
 
 /** Draws toasts under the top bar or the turn banner. Mounted once, by the shell. */
 export function ToastHost() {
-  const { reservedTop } = useScreenChrome();
-  const { topBarHeight } = useWindowLayout();
-  const insets = useSafeAreaInsets();
+  const overlayTop = useOverlayTop();
   return (
     // The library sets a very high z-index; this view confines it, so that SOS stays on top.
     <View collapsable={false} style={styles.host}>
@@ -42,7 +38,7 @@ export function ToastHost() {
         useModal={false}
         showProgressBar={false}
         config={TOAST_CONFIG}
-        topOffset={Math.max(reservedTop, insets.top + topBarHeight) + SPACING.sm}
+        topOffset={overlayTop}
       />
     </View>
   );

@@ -1,9 +1,9 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { CountdownBar } from '@/components/CountdownBar';
 import { Icon } from '@/components/Icon';
 import { PressTarget } from '@/components/PressTarget';
+import { TimedFill } from '@/components/TimedFill';
 import { RADII, SPACING, TARGET_SIZES } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
 
@@ -28,7 +28,7 @@ export function UndoBar({ message, durationMs, onUndo, style }: UndoBarProps) {
           Undo
         </AppText>
       </PressTarget>
-      <CountdownBar durationMs={durationMs} color="onBannerAccent" />
+      <TimedFill kind="countdown" durationMs={durationMs} color="onBannerAccent" />
     </View>
   );
 }
