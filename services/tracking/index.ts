@@ -1,0 +1,12 @@
+export {
+  markStopArrived,
+  rebaseTrackerState,
+  restoreStopVisits,
+  skipNextStop,
+} from './corrections';
+export type { TrackerEvent } from './events';
+export { MAX_USABLE_ACCURACY_M, type Fix } from './fix';
+export { getHeading } from './motion';
+export { prepareRoute, type PreparedRoute, type PreparedStop, type RouteStop } from './route';
+export { createTrackerState, type StopVisit, type TrackerState } from './state';
+export { advanceTracker } from './tracker';

@@ -1,0 +1,80 @@
+import type { FixHistory } from './fixFilter';
+import { createDetachedHypothesis, type Hypotheses } from './matcher';
+import type { PreparedRoute } from './route';
+
+/** A skipped stop has only `departedAtMs`. */
+export interface StopVisit {
+  arrivedAtMs: number | null;
+  departedAtMs: number | null;
+}
+
+/** Immutable and JSON-serializable. */
+export interface TrackerState extends FixHistory {
+  status: 'acquiring' | 'on_route' | 'off_route';
+  /** While off route, the position at which the vehicle left the shape. */
+  distanceAlongM: number;
+  /** The first stop not departed, or `stops.length` when all are. */
+  nextStopIndex: number;
+  /** One per stop. The array and its elements keep their identity while unchanged. */
+  stopVisits: StopVisit[];
+  hypotheses: Hypotheses;
+  /** Consecutive accepted fixes that were outside the corridor around the shape. */
+  outsideFixCount: number;
+}
+
+export const UNVISITED: StopVisit = { arrivedAtMs: null, departedAtMs: null };
+
+export function createTrackerState(route: PreparedRoute): TrackerState {
+  return {
+    status: 'acquiring',
+    distanceAlongM: 0,
+    nextStopIndex: 0,
+    stopVisits: route.stops.map(() => UNVISITED),
+    lastFix: null,
+    priorFixAtMs: null,
+    suspects: null,
+    hypotheses: [createDetachedHypothesis(0)],
+    outsideFixCount: 0,
+  };
+}
+
+export function isSkipped(visit: StopVisit): boolean {
+  return visit.arrivedAtMs === null && visit.departedAtMs !== null;
+}
+
+export function countArrivals(visits: StopVisit[]): number {
+  return visits.filter((visit) => visit.arrivedAtMs !== null).length;
+}
+
+export function replaceStopVisits(state: TrackerState, stopVisits: StopVisit[]): TrackerState {
+  const openIndex = stopVisits.findIndex((visit) => visit.departedAtMs === null);
+  return { ...state, stopVisits, nextStopIndex: openIndex < 0 ? stopVisits.length : openIndex };
+}
+
+/** Records the arrival unless the stop already has one or is departed. */
+export function recordArrival(
+  state: TrackerState,
+  stopIndex: number,
+  timestampMs: number,
+): TrackerState {
+  const visit = state.stopVisits[stopIndex];
+  if (!visit || visit.arrivedAtMs !== null || visit.departedAtMs !== null) return state;
+  const stopVisits = [...state.stopVisits];
+  stopVisits[stopIndex] = { arrivedAtMs: Math.round(timestampMs), departedAtMs: null };
+  return replaceStopVisits(state, stopVisits);
+}
+
+/** Departs every open stop up to and including `lastIndex`, never before its arrival. */
+export function recordDepartures(
+  state: TrackerState,
+  lastIndex: number,
+  timestampMs: number,
+): TrackerState {
+  if (lastIndex < state.nextStopIndex) return state;
+  const stopVisits = state.stopVisits.map((visit, index) => {
+    if (index > lastIndex || visit.departedAtMs !== null) return visit;
+    const departedAtMs = Math.max(Math.round(timestampMs), visit.arrivedAtMs ?? -Infinity);
+    return { arrivedAtMs: visit.arrivedAtMs, departedAtMs };
+  });
+  return replaceStopVisits(state, stopVisits);
+}

@@ -1,0 +1,78 @@
+/** The two cases in which the tracker withdraws what it has recorded. */
+import type { PreparedRoute } from './route';
+import {
+  countArrivals,
+  isSkipped,
+  replaceStopVisits,
+  UNVISITED,
+  type StopVisit,
+  type TrackerState,
+} from './state';
+import { attachAtStop } from './stopDetection';
+import {
+  ARRIVAL_RADIUS_M,
+  DEPARTURE_RADIUS_M,
+  findArrivalTimeMs,
+  getStopDistanceM,
+  type FixPair,
+} from './stopProximity';
+
+/** With more arrivals after them, skipped stops were really skipped and the record stands. */
+const MAX_WITHDRAWN_ARRIVAL_COUNT = 2;
+
+/** Restarts the trip if the vehicle returns to the first stop before its scheduled departure. */
+export function applyLayoverRule(
+  route: PreparedRoute,
+  state: TrackerState,
+  fixes: FixPair,
+): TrackerState {
+  const firstStop = route.stops[0];
+  if (firstStop?.departureMs === undefined || state.nextStopIndex === 0) return state;
+  if (fixes.fix.timestampMs >= firstStop.departureMs) return state;
+
+  // A stop that the driver skipped while standing at it has not been returned to.
+  const isStillThere =
+    state.lastFix && getStopDistanceM(firstStop, state.lastFix) <= ARRIVAL_RADIUS_M;
+  const returnMs = isStillThere ? null : findArrivalTimeMs(firstStop, fixes);
+  if (returnMs === null || isLaterPass(route, state, firstStop.distanceAlongM)) return state;
+
+  const arrivedAtMs = state.stopVisits[0]?.arrivedAtMs ?? Math.round(returnMs);
+  const stopVisits = [
+    { arrivedAtMs, departedAtMs: null },
+    ...state.stopVisits.slice(1).map(clearVisit),
+  ];
+  return attachAtStop(replaceStopVisits(state, stopVisits), firstStop, fixes);
+}
+
+/** True if the trip itself passes the first stop again here, and the vehicle has served it so far. */
+function isLaterPass(route: PreparedRoute, state: TrackerState, firstStopM: number): boolean {
+  const isFollowingTrip = !route.hasShape || state.hypotheses[0].offsetM !== null;
+  if (!isFollowingTrip || state.distanceAlongM <= firstStopM + DEPARTURE_RADIUS_M) return false;
+  const passedStopCount = route.stops.filter(
+    (stop) => stop.distanceAlongM < state.distanceAlongM - DEPARTURE_RADIUS_M,
+  ).length;
+  return countArrivals(state.stopVisits) > passedStopCount / 2;
+}
+
+/** After a jump back to `distanceAlongM`, reopens the stops that an earlier jump forward skipped. */
+export function reopenSkippedStops(
+  route: PreparedRoute,
+  state: TrackerState,
+  distanceAlongM: number,
+): TrackerState {
+  const firstIndex = route.stops.findIndex(
+    (stop, index) =>
+      stop.distanceAlongM + ARRIVAL_RADIUS_M >= distanceAlongM &&
+      isSkipped(state.stopVisits[index] ?? UNVISITED),
+  );
+  if (firstIndex < 0) return state;
+  if (countArrivals(state.stopVisits.slice(firstIndex)) > MAX_WITHDRAWN_ARRIVAL_COUNT) return state;
+  const stopVisits = state.stopVisits.map((visit, index) =>
+    index < firstIndex ? visit : clearVisit(visit),
+  );
+  return replaceStopVisits(state, stopVisits);
+}
+
+function clearVisit(visit: StopVisit): StopVisit {
+  return visit.arrivedAtMs === null && visit.departedAtMs === null ? visit : UNVISITED;
+}
