@@ -3,6 +3,8 @@ import { createCallerLoader } from './auth/sessions.js';
 import { createTokens } from './auth/tokens.js';
 import type { Config } from './config.js';
 import type { Database } from './database/database.js';
+import { createRoutingService } from './routing/service.js';
+import { loadRoutingEngine } from './routing/valhalla/engine.js';
 
 export type Dependencies = Awaited<ReturnType<typeof createDependencies>>;
 
@@ -14,5 +16,10 @@ export async function createDependencies(config: Config, database: Database, log
     logger,
     tokens: await createTokens(config.jwtSecret),
     loadCaller: createCallerLoader(database),
+    routing: await createRoutingService({
+      dataDirectory: config.dataDirectory,
+      logger,
+      loadEngine: loadRoutingEngine,
+    }),
   };
 }

@@ -1,0 +1,5 @@
+import type { StreetRoute, Turn } from './streetRoute.js';
+
+export function simplifyTurns(route: StreetRoute): Turn[] {
+  return route.turns;
+}
