@@ -1,0 +1,38 @@
+import type { components } from './schema.generated';
+
+type Schemas = components['schemas'];
+
+export type Agency = Schemas['Agency'];
+export type AlertRecord = Schemas['AlertRecord'];
+export type AlertState = Schemas['AlertState'];
+export type Assignment = Schemas['Assignment'];
+export type Block = Schemas['Block'];
+export type ChecklistItem = Schemas['ChecklistItem'];
+export type ClientEvent = Schemas['ClientEvent'];
+export type CountEventRecord = Schemas['CountEventRecord'];
+export type Defect = Schemas['Defect'];
+export type Directions = Schemas['Directions'];
+export type DriverEvent = Schemas['DriverEvent'];
+export type FareType = Schemas['FareType'];
+export type Guidance = Schemas['Guidance'];
+export type IncidentRecord = Schemas['IncidentRecord'];
+export type InspectionRecord = Schemas['InspectionRecord'];
+export type Lane = Schemas['Lane'];
+export type LaneDirection = Schemas['LaneDirection'];
+export type Maneuver = Schemas['Maneuver'];
+export type Message = Schemas['Message'];
+export type PositionSample = Schemas['PositionSample'];
+export type Problem = Schemas['Problem'];
+export type Route = Schemas['Route'];
+export type Session = Schemas['Session'];
+export type ShiftRecord = Schemas['ShiftRecord'];
+export type Step = Schemas['Step'];
+export type StopTime = Schemas['StopTime'];
+export type SyncRecord = Schemas['SyncRecord'];
+export type SyncResponse = Schemas['SyncResponse'];
+export type SyncResult = Schemas['SyncResult'];
+export type SyncState = Schemas['SyncState'];
+export type Trip = Schemas['Trip'];
+export type TripRunRecord = Schemas['TripRunRecord'];
+export type User = Schemas['User'];
+export type Vehicle = Schemas['Vehicle'];
