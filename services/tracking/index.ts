@@ -7,6 +7,17 @@ export {
 export type { TrackerEvent } from './events';
 export { MAX_USABLE_ACCURACY_M, type Fix } from './fix';
 export { getHeading } from './motion';
-export { prepareRoute, type PreparedRoute, type PreparedStop, type RouteStop } from './route';
-export { createTrackerState, type StopVisit, type TrackerState } from './state';
+export {
+  getStopHeading,
+  prepareRoute,
+  type PreparedRoute,
+  type PreparedStop,
+  type RouteStop,
+} from './route';
+export {
+  createTrackerState,
+  getDetachedDistanceM,
+  type StopVisit,
+  type TrackerState,
+} from './state';
 export { advanceTracker } from './tracker';

@@ -32,16 +32,14 @@ export function advanceProgress(
   const best = hypotheses[0];
   const outsideFixCount = candidates.length === 0 ? state.outsideFixCount + 1 : 0;
 
-  let { status, distanceAlongM } = state;
-  if (best.offsetM !== null) {
-    status = 'on_route';
-    distanceAlongM =
-      motion && isSameTrack(best, state.hypotheses[0])
-        ? clampValue(smoothDistance(distanceAlongM, best, motion, fix), 0, path.lengthM)
-        : best.distanceAlongM;
-  } else if (outsideFixCount >= OUTSIDE_FIX_COUNT_TO_LEAVE || best.detachedM > MAX_DETACHED_M) {
-    status = 'off_route';
-  }
+  const isAttached = best.offsetM !== null;
+  const hasLeft = outsideFixCount >= OUTSIDE_FIX_COUNT_TO_LEAVE || best.detachedM > MAX_DETACHED_M;
+  const detachedStatus = hasLeft ? 'off_route' : state.status;
+  const distanceAlongM =
+    isAttached && motion && isSameTrack(best, state.hypotheses[0])
+      ? clampValue(smoothDistance(state.distanceAlongM, best, motion, fix), 0, path.lengthM)
+      : best.distanceAlongM;
+  const status = isAttached ? 'on_route' : detachedStatus;
   return { ...state, status, distanceAlongM, hypotheses, outsideFixCount };
 }
 

@@ -2,6 +2,7 @@ import {
   createPath,
   findProjections,
   getBearing,
+  getBearingAt,
   getPointAt,
   getTurnDegrees,
   projectOntoPath,
@@ -10,6 +11,8 @@ import {
   type Path,
   type Projection,
 } from '@/utils/geometry';
+
+import { isOffShape, locateStopZone, type StopZone } from './stopZone';
 
 export interface RouteStop {
   seq: number;
@@ -20,7 +23,7 @@ export interface RouteStop {
   departureMs?: number;
 }
 
-export interface PreparedStop extends RouteStop {
+export interface PreparedStop extends RouteStop, StopZone {
   /** Never decreases from one stop to the next. */
   distanceAlongM: number;
   /** Distance between the stop and the path at `distanceAlongM`. */
@@ -60,31 +63,40 @@ export function prepareRoute(trip: {
   stops: readonly RouteStop[];
 }): PreparedRoute {
   const path = createPath(trip.shape);
-  if (path.lengthM > 0) return { path, hasShape: true, stops: locateStops(path, trip.stops) };
+  if (path.lengthM > 0) {
+    const projections = assignProjections(path, trip.stops.map(toLatLon));
+    return { path, hasShape: true, stops: locateStops(path, trip.stops, projections) };
+  }
 
   const stopPath = createPath(trip.stops.map(toLatLon));
-  const stops = trip.stops.map((stop, index) => ({
-    ...stop,
-    distanceAlongM: stopPath.pointDistancesM[index] ?? 0,
+  const positions = stopPath.pointDistancesM.map((distanceAlongM) => ({
+    distanceAlongM,
     offsetM: 0,
   }));
-  return { path: stopPath, hasShape: false, stops };
+  return { path: stopPath, hasShape: false, stops: locateStops(stopPath, trip.stops, positions) };
 }
 
-function locateStops(path: Path, stops: readonly RouteStop[]): PreparedStop[] {
-  const projections = assignProjections(path, stops.map(toLatLon));
-  let previousM = 0;
+/** The direction in which the trip serves `stop`. Null if the shape does not pass the stop. */
+export function getStopHeading(route: PreparedRoute, stop: PreparedStop): number | null {
+  if (!route.hasShape || isOffShape(stop)) return null;
+  return getBearingAt(route.path, stop.distanceAlongM);
+}
+
+/** A stop whose element of `positions` is null is projected between its neighbors. */
+function locateStops(
+  path: Path,
+  stops: readonly RouteStop[],
+  positions: (Pick<Projection, 'distanceAlongM' | 'offsetM'> | null)[],
+): PreparedStop[] {
+  let previousM = -Infinity;
   return stops.map((stop, index) => {
-    const { distanceAlongM, offsetM } =
-      projections[index] ??
-      projectOntoPath(
-        path,
-        toLatLon(stop),
-        previousM,
-        projections.slice(index).find((projection) => projection !== null)?.distanceAlongM,
-      );
-    previousM = distanceAlongM;
-    return { ...stop, distanceAlongM, offsetM };
+    const point = toLatLon(stop);
+    const position =
+      positions[index] ??
+      projectOntoPath(path, point, previousM, positions.slice(index).find(Boolean)?.distanceAlongM);
+    const zone = locateStopZone(path, point, position, previousM);
+    previousM = position.distanceAlongM;
+    return { ...stop, ...zone, distanceAlongM: position.distanceAlongM, offsetM: position.offsetM };
   });
 }
 

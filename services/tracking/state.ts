@@ -38,6 +38,11 @@ export function createTrackerState(route: PreparedRoute): TrackerState {
   };
 }
 
+/** Distance driven since the vehicle stopped following the shape; 0 while it follows it. */
+export function getDetachedDistanceM(state: TrackerState): number {
+  return state.hypotheses[0].detachedM;
+}
+
 export function isSkipped(visit: StopVisit): boolean {
   return visit.arrivedAtMs === null && visit.departedAtMs !== null;
 }

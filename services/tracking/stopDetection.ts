@@ -1,23 +1,18 @@
-import { clampValue, getBearingAt, getTurnDegrees, interpolateValue } from '@/utils/geometry';
+import { clampValue, getTurnDegrees, interpolateValue } from '@/utils/geometry';
 
 import { createAttachedHypothesis, type TimedPosition } from './matcher';
 import { getHeading } from './motion';
-import type { PreparedRoute, PreparedStop } from './route';
+import { getStopHeading, type PreparedRoute, type PreparedStop } from './route';
 import { recordArrival, recordDepartures, type TrackerState } from './state';
 import {
-  ARRIVAL_RADIUS_M,
-  DEPARTURE_RADIUS_M,
   findArrivalTimeMs,
   findDepartureTimeMs,
   getStopDistanceM,
   type FixPair,
 } from './stopProximity';
+import { ARRIVAL_RADIUS_M, DEPARTURE_RADIUS_M, isOffShape, MAX_ZONE_REACH_M } from './stopZone';
 
 const OPPOSITE_DIRECTION_DEGREES = 135;
-
-function isOffShape(stop: PreparedStop): boolean {
-  return stop.offsetM > ARRIVAL_RADIUS_M;
-}
 
 /** Applies the stop rules to the stretch of the shape from `start` to `state.distanceAlongM`. */
 export function detectStopsAlongShape(
@@ -39,23 +34,24 @@ export function detectStopsAlongShape(
   function findArrivalMs(stop: PreparedStop): number | null {
     if (isOffShape(stop) || !isOnStreet) return findArrivalTimeMs(stop, fixes);
     if (start.distanceAlongM > stop.distanceAlongM + ARRIVAL_RADIUS_M) return null;
-    return getCrossingTimeMs(stop.distanceAlongM - ARRIVAL_RADIUS_M);
+    return getCrossingTimeMs(stop.arrivalM);
   }
 
   function findDepartureMs(stop: PreparedStop, hasArrived: boolean): number | null {
     if (hasArrived && isOffShape(stop) && endM >= stop.distanceAlongM - stop.offsetM) {
       return findDepartureTimeMs(stop, fixes);
     }
-    // The driveway to a stop off the shape may branch off after the stop's projection.
-    const exitM = stop.distanceAlongM + DEPARTURE_RADIUS_M + (isOffShape(stop) ? stop.offsetM : 0);
-    return endM > exitM ? getCrossingTimeMs(exitM) : null;
+    if (endM <= stop.departureM) return null;
+    // At a corner the match can run ahead of the vehicle, so the fix itself must agree.
+    const isFixNear = getStopDistanceM(stop, fix) < DEPARTURE_RADIUS_M - fix.accuracyM;
+    const isInReach = endM < stop.distanceAlongM + MAX_ZONE_REACH_M;
+    return isFixNear && isInReach ? null : getCrossingTimeMs(stop.departureM);
   }
 
   let next = state;
   for (let index = state.nextStopIndex; index < route.stops.length; index++) {
     const stop = route.stops[index]!;
-    const leadM = ARRIVAL_RADIUS_M + (isOffShape(stop) ? stop.offsetM : 0);
-    if (endM < stop.distanceAlongM - leadM) break;
+    if (endM < stop.arrivalM) break;
 
     const arrivalMs = findArrivalMs(stop);
     if (arrivalMs !== null) next = recordArrival(next, index, arrivalMs);
@@ -87,11 +83,11 @@ export function detectStopOffShape(
   return isOffShape(stop) ? arrived : attachAtStop(arrived, stop, fixes);
 }
 
-function isDrivingAgainstStop({ path }: PreparedRoute, stop: PreparedStop, { fix }: FixPair) {
+function isDrivingAgainstStop(route: PreparedRoute, stop: PreparedStop, { fix }: FixPair): boolean {
   const heading = getHeading(fix);
-  if (heading === null || isOffShape(stop)) return false;
-  const turnDegrees = getTurnDegrees(heading, getBearingAt(path, stop.distanceAlongM));
-  return Math.abs(turnDegrees) > OPPOSITE_DIRECTION_DEGREES;
+  const stopHeading = getStopHeading(route, stop);
+  if (heading === null || stopHeading === null) return false;
+  return Math.abs(getTurnDegrees(heading, stopHeading)) > OPPOSITE_DIRECTION_DEGREES;
 }
 
 /** Discards every hypothesis but the one that the vehicle is at `stop`. */

@@ -3,9 +3,7 @@ import { findCircleEntry, getDistanceM, interpolateValue, toLatLon } from '@/uti
 
 import type { Fix } from './fix';
 import type { RouteStop } from './route';
-
-export const ARRIVAL_RADIUS_M = 30;
-export const DEPARTURE_RADIUS_M = 50;
+import { ARRIVAL_RADIUS_M, DEPARTURE_RADIUS_M } from './stopZone';
 
 /** Two consecutive accepted fixes. After a discontinuity, both are the same fix. */
 export interface FixPair {

@@ -9,13 +9,8 @@ import {
   type TrackerState,
 } from './state';
 import { attachAtStop } from './stopDetection';
-import {
-  ARRIVAL_RADIUS_M,
-  DEPARTURE_RADIUS_M,
-  findArrivalTimeMs,
-  getStopDistanceM,
-  type FixPair,
-} from './stopProximity';
+import { findArrivalTimeMs, getStopDistanceM, type FixPair } from './stopProximity';
+import { ARRIVAL_RADIUS_M, DEPARTURE_RADIUS_M } from './stopZone';
 
 /** With more arrivals after them, skipped stops were really skipped and the record stands. */
 const MAX_WITHDRAWN_ARRIVAL_COUNT = 2;
