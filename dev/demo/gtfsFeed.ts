@@ -1,6 +1,6 @@
 import { DEMO_AGENCY, ROUTES, type RouteDescription } from './agencyDescription';
+import { convertToCoordinates } from './coordinates';
 import { createMainStreets } from './mainStreets';
-import { convertToCoordinates } from './town';
 import { createTripPattern, type TripPattern } from './tripPatterns';
 
 const SECONDS_PER_DAY = 86_400;

@@ -1,22 +1,12 @@
 import { ROUTES } from './agencyDescription';
 import { placeBuildings } from './buildings';
 import { createMainStreets, type Way } from './mainStreets';
-import { bufferLine, closeRing, createSpline, type Point } from './planarGeometry';
+import { bufferLine, closeRing, createSpline } from './planarGeometry';
 import { createRandom } from './random';
 import { growSideStreets } from './sideStreets';
-import { AREAS, RAILWAY, RIVER, TOWN_ORIGIN } from './townDescription';
+import { AREAS, RAILWAY, RIVER } from './townDescription';
 import { createTripPattern } from './tripPatterns';
 import { createWayIndex } from './wayIndex';
-
-const METRES_PER_DEGREE = 111_195;
-
-export function convertToCoordinates([x, y]: Point): { lat: number; lon: number } {
-  const lonScale = Math.cos((TOWN_ORIGIN.lat * Math.PI) / 180);
-  return {
-    lat: Number((TOWN_ORIGIN.lat + y / METRES_PER_DEGREE).toFixed(6)),
-    lon: Number((TOWN_ORIGIN.lon + x / (METRES_PER_DEGREE * lonScale)).toFixed(6)),
-  };
-}
 
 /** Returns every way on the town's map. The result is the same on each call. */
 export function generateTown(): Way[] {

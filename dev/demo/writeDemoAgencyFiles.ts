@@ -6,9 +6,10 @@ import { strToU8, zipSync } from 'fflate';
 
 import { writeOsmPbf, type OsmData } from '../../server/test/support/writeOsmPbf';
 import { VEHICLES } from './agencyDescription';
+import { convertToCoordinates } from './coordinates';
 import { createGtfsTables } from './gtfsFeed';
 import type { Way } from './mainStreets';
-import { convertToCoordinates, generateTown } from './town';
+import { generateTown } from './town';
 
 /** Without it each entry would carry the current time, and the archive would differ on each run. */
 const ZIP_ENTRY_DATE = '2020-01-01T12:00:00';
