@@ -3,8 +3,10 @@ import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import type { Logger } from 'pino';
+import type { Config } from './config.js';
 import type { Dependencies } from './dependencies.js';
 import { HEALTH_PATH } from './health/routes.js';
+import { createEncryptionCheck } from './http/encryption.js';
 import { createErrorHandler, ProblemError } from './http/problem.js';
 import { registerRoute } from './http/registerRoute.js';
 import { routes } from './routes.js';
@@ -21,7 +23,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.disable('x-powered-by');
   app.disable('etag');
   app.use(createRequestLogger(logger), xContentTypeOptions(), disableCaching);
-  if (config.requiresTls) app.use(requireTls, strictTransportSecurity());
+  if (config.requiresTls) app.use(createTlsGuard(config), strictTransportSecurity());
   if (config.corsOrigins.length > 0) {
     const exposedHeaders = ['ETag', 'Retry-After'];
     app.use(cors({ origin: config.corsOrigins, exposedHeaders, maxAge: CORS_PREFLIGHT_MAX_AGE_S }));
@@ -56,9 +58,12 @@ const disableCaching: RequestHandler = (_request, response, next) => {
 };
 
 /** Exempts the health check, which a load balancer calls directly. */
-const requireTls: RequestHandler = (request, _response, next) => {
-  if (!request.secure && request.path !== HEALTH_PATH) {
-    throw new ProblemError(403, 'tls_required', 'This server accepts only HTTPS.');
-  }
-  next();
-};
+function createTlsGuard({ trustedProxies }: Config): RequestHandler {
+  const isEncrypted = createEncryptionCheck(trustedProxies);
+  return (request, _response, next) => {
+    if (!isEncrypted(request) && request.path !== HEALTH_PATH) {
+      throw new ProblemError(403, 'tls_required', 'This server accepts only HTTPS.');
+    }
+    next();
+  };
+}

@@ -1,8 +1,10 @@
 import type { Logger } from 'pino';
+import { createAttemptLimiter } from './auth/attemptLimiter.js';
 import { createCallerLoader } from './auth/sessions.js';
 import { createTokens } from './auth/tokens.js';
 import type { Config } from './config.js';
 import type { Database } from './database/database.js';
+import { createPositionPublisher } from './positions/publisher.js';
 import { createRoutingService } from './routing/service.js';
 import { loadRoutingEngine } from './routing/valhalla/engine.js';
 
@@ -16,6 +18,8 @@ export async function createDependencies(config: Config, database: Database, log
     logger,
     tokens: await createTokens(config.jwtSecret),
     loadCaller: createCallerLoader(database),
+    attemptLimiter: createAttemptLimiter(database),
+    positionPublisher: createPositionPublisher(database, logger),
     routing: await createRoutingService({
       dataDirectory: config.dataDirectory,
       logger,

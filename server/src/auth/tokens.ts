@@ -4,7 +4,7 @@ import { ProblemError } from '../http/problem.js';
 const TOKEN_LIFETIMES = { access: '15 minutes', refresh: '30 days' };
 type TokenKind = keyof typeof TOKEN_LIFETIMES;
 
-interface SessionClaims {
+export interface SessionClaims {
   sessionId: string;
   generation: number;
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import {
   customType,
   foreignKey,
@@ -6,6 +6,7 @@ import {
   primaryKey,
   uuid,
   type AnyPgColumn,
+  type PgTable,
 } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
@@ -24,11 +25,11 @@ export const instant = customType<{ data: string; driverData: string }>({
 
 export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
-/** The server's clock at insertion. */
+/** The server's clock at insertion. Unlike `now()`, it orders the rows of one transaction. */
 export function createInsertionTimeColumn() {
   return instant()
     .notNull()
-    .default(sql`now()`);
+    .default(sql`clock_timestamp()`);
 }
 
 /** Defaults to the transaction's agency, so inserts leave it out. */
@@ -58,4 +59,15 @@ export function createAgencyForeignKey(
   parent: AgencyKeyedTable,
 ) {
   return foreignKey({ name, columns, foreignColumns: [parent.agencyId, parent.id] });
+}
+
+/** The current time for a column that keeps its first value, so that repeating an action is safe. */
+export function stampOnce(column: AnyPgColumn) {
+  return sql`coalesce(${column}, now())`;
+}
+
+/** A table's columns without `agencyId`, for a response. */
+export function getRecordColumns<Table extends PgTable>(table: Table) {
+  const { agencyId, ...columns } = getTableColumns(table);
+  return columns;
 }

@@ -10,7 +10,7 @@ export const CONNECTION_TIMEOUT_MS = 10_000;
 export type Queryable = Omit<NodePgDatabase, 'transaction'>;
 
 /** An open transaction that sees one agency's rows. `$client` is its node-postgres client. */
-export type Transaction = Queryable & { $client: pg.PoolClient };
+export type Transaction = Queryable & { $client: pg.PoolClient; agencyId: string };
 
 export interface Database {
   /** Bypasses row-level security. Only for work that precedes knowing the agency. */
@@ -62,7 +62,9 @@ async function runAgencyTransaction<Result>(
     await client.query(
       `begin; set local role ${RESTRICTED_ROLE}; set local app.agency_id = ${pg.escapeLiteral(agencyId)}`,
     );
-    const result = await run(drizzle({ client, casing: 'snake_case' }));
+    const result = await run(
+      Object.assign(drizzle({ client, casing: 'snake_case' }), { agencyId }),
+    );
     await client.query('commit');
     return result;
   } catch (error) {

@@ -21,6 +21,14 @@ export function createTextSchema(minLength: number, maxLength: number) {
     .overwrite((text) => text.toWellFormed());
 }
 
+/** Copied from the schedule by the device, and not checked against it: a re-import may follow. */
+export const scheduleTextSchema = createTextSchema(0, 1000);
+
+export const nonNegativeIntegerSchema = z.int32().min(0);
+export const revisionSchema = nonNegativeIntegerSchema.describe(
+  'Increases with each change on the device; the highest revision wins',
+);
+
 /** Names the first invalid field, for example "lat: Too big: expected number to be <=90". */
 export function describeValidationError({ issues: [issue] }: z.ZodError): string {
   return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
@@ -28,4 +36,12 @@ export function describeValidationError({ issues: [issue] }: z.ZodError): string
 
 function hasStorableYear(isoText: string): boolean {
   return !isoText.startsWith('0000');
+}
+
+/** One member of a `{ type, data }` union. */
+export function createTaggedSchema<Type extends string, Data extends z.ZodType>(
+  type: Type,
+  data: Data,
+) {
+  return z.object({ type: z.literal(type), data });
 }
