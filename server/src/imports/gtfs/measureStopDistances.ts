@@ -1,0 +1,144 @@
+import type { LatLon } from '../../schedule/tables.js';
+
+interface Position {
+  lat: number;
+  lon: number;
+}
+
+/** Meters east and north of an origin. */
+interface Point {
+  x: number;
+  y: number;
+}
+
+interface Segment {
+  start: Point;
+  /** A unit vector. */
+  direction: Point;
+  startM: number;
+  lengthM: number;
+}
+
+/** One way to place the stops so far: the latest at `distanceAlongM`, the rest in `previous`. */
+interface Placement {
+  distanceAlongM: number;
+  totalCostM: number;
+  previous: Placement | null;
+}
+
+type CurbSide = 'left' | 'right';
+
+const METERS_PER_DEGREE = 111_195;
+/** Where a street is driven both ways, only the side that a stop is on tells the passes apart. */
+const MAX_WRONG_SIDE_COST_M = 20;
+/** Keeps rounding noise from deciding between two passes of the same street. */
+const TIE_TOLERANCE_M = 0.001;
+
+/**
+ * Returns each stop's distance from the first, along the shape, or in straight lines when the
+ * shape is empty.
+ */
+export function measureStopDistances(stops: Position[], shape: LatLon[]): number[] {
+  const [origin] = stops;
+  if (!origin) return [];
+  const points = stops.map((stop) => projectPosition(stop, origin));
+  const segments = createSegments(shape.map(([lat, lon]) => projectPosition({ lat, lon }, origin)));
+  const distancesAlongM = segments.length > 0 ? locateStops(points, segments) : [];
+
+  let totalM = 0;
+  return points.map((point, index) => {
+    const previous = points[index - 1] ?? point;
+    const alongShapeM = (distancesAlongM[index] ?? 0) - (distancesAlongM[index - 1] ?? Infinity);
+    // No road is shorter than the straight line, which matters where the shape misses stops.
+    totalM += Math.max(alongShapeM, getLength(point.x - previous.x, point.y - previous.y));
+    return totalM;
+  });
+}
+
+/** Returns each stop's distance along the shape. A feed does not say which side traffic keeps to. */
+function locateStops(points: Point[], segments: Segment[]): number[] {
+  const best = pickBetter(
+    placeStops(points, segments, 'right'),
+    placeStops(points, segments, 'left'),
+  );
+  const distancesAlongM: number[] = [];
+  for (let placement: Placement | null = best; placement; placement = placement.previous) {
+    distancesAlongM.push(placement.distanceAlongM);
+  }
+  return distancesAlongM.reverse();
+}
+
+/**
+ * Places the stops on the shape in order, with the least total offset (Viterbi over segments).
+ * Taking each stop's nearest point would pick the wrong pass of a loop or an out-and-back.
+ */
+function placeStops(points: Point[], segments: Segment[], curbSide: CurbSide): Placement {
+  let placements: Placement[] = [];
+  for (const point of points) {
+    const previousPlacements = placements;
+    let bestOnEarlierSegment: Placement | undefined;
+
+    placements = segments.map((segment, index) => {
+      const previous = previousPlacements[index] ?? null;
+      const onSameSegment = placeOnSegment(point, segment, curbSide, previous);
+      const best = bestOnEarlierSegment
+        ? pickBetter(placeOnSegment(point, segment, curbSide, bestOnEarlierSegment), onSameSegment)
+        : onSameSegment;
+      if (previous) bestOnEarlierSegment = pickBetter(bestOnEarlierSegment ?? previous, previous);
+      return best;
+    });
+  }
+  return placements.reduce(pickBetter);
+}
+
+function pickBetter(earlier: Placement, later: Placement): Placement {
+  return later.totalCostM < earlier.totalCostM - TIE_TOLERANCE_M ? later : earlier;
+}
+
+/** Takes the segment's nearest point that is not behind the previous stop. */
+function placeOnSegment(
+  point: Point,
+  segment: Segment,
+  curbSide: CurbSide,
+  previous: Placement | null,
+): Placement {
+  const { start, direction, startM, lengthM } = segment;
+  const x = point.x - start.x;
+  const y = point.y - start.y;
+  const minM = Math.max(0, (previous?.distanceAlongM ?? 0) - startM);
+  const alongM = Math.min(lengthM, Math.max(minM, x * direction.x + y * direction.y));
+  const offsetM = getLength(x - alongM * direction.x, y - alongM * direction.y);
+  const side: CurbSide = direction.x * y - direction.y * x > 0 ? 'left' : 'right';
+  const wrongSideCostM = side === curbSide ? 0 : Math.min(offsetM, MAX_WRONG_SIDE_COST_M);
+  return {
+    distanceAlongM: startM + alongM,
+    totalCostM: (previous?.totalCostM ?? 0) + offsetM + wrongSideCostM,
+    previous,
+  };
+}
+
+function createSegments(points: Point[]): Segment[] {
+  let startM = 0;
+  return points.flatMap((end, index) => {
+    const start = points[index - 1] ?? end;
+    const lengthM = getLength(end.x - start.x, end.y - start.y);
+    if (lengthM === 0) return [];
+    const direction = { x: (end.x - start.x) / lengthM, y: (end.y - start.y) / lengthM };
+    const segment = { start, direction, startM, lengthM };
+    startM += lengthM;
+    return [segment];
+  });
+}
+
+/** Equirectangular, which is enough for the ratios of distances between neighboring stops. */
+function projectPosition({ lat, lon }: Position, origin: Position): Point {
+  return {
+    x: (lon - origin.lon) * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
+    y: (lat - origin.lat) * METERS_PER_DEGREE,
+  };
+}
+
+/** Math.hypot is several times slower, and this runs for every stop and segment. */
+function getLength(x: number, y: number): number {
+  return Math.sqrt(x * x + y * y);
+}

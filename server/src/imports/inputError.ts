@@ -1,0 +1,14 @@
+/** A fault in an administrator's file or arguments. The CLI prints its message without a stack. */
+export class InputError extends Error {}
+
+/** A position in a CSV file, as a text editor numbers it. */
+export interface FileLocation {
+  fileName: string;
+  line: number;
+}
+
+export function createCellError(location: FileLocation, column: string, problem: string) {
+  return new InputError(
+    `${location.fileName}, line ${location.line}, column ${column}: ${problem}`,
+  );
+}
