@@ -1,6 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Block } from '@/api/types';
+import type { LocationAccess } from '@/services/location/locationSource';
+
+export type InsufficientAccess = Exclude<LocationAccess, 'always' | 'foreground'>;
+
 export type TabParamList = {
   Trips: undefined;
   Messages: undefined;
@@ -13,9 +18,11 @@ export type RootStackParamList = {
   SignIn: undefined;
   SetPassword: undefined;
   // Signed in, no shift
-  StartShift: undefined;
-  LocationAccess: { access: 'denied' | 'approximate' | 'services_off' };
+  StartShift: { chosenBlock: Block } | undefined;
+  LocationAccess: { access: InsufficientAccess };
   OffShiftSettings: undefined;
+  // With or without a shift
+  BlockList: undefined;
   // On shift
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Inspection: { kind: 'pre' | 'post' };

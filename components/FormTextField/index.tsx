@@ -1,9 +1,4 @@
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '@/components/TextField';
 
@@ -12,7 +7,7 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   'value' | 'onChangeText' | 'onBlur' | 'errorText' | 'ref'
 > {
   control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
+  name: FieldPath<Values>;
 }
 
 /** A `TextField` bound to one string of a react-hook-form form, with its validation error. */

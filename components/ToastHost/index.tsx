@@ -26,6 +26,12 @@ export function presentToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility([content.title, content.detail].join(' '));
 }
 
+/** Tells the driver that an action failed because it could not be stored. `title` names the result. */
+export function presentSaveFailure(title: string): void {
+  const detail = 'Free up storage on this device, then try again.';
+  presentToast({ icon: 'database-alert-outline', tone: 'error', title, detail });
+}
+
 const TOAST_CONFIG = { default: ({ props }: { props: ToastContent }) => <ToastCard {...props} /> };
 
 /** Draws toasts under the top bar or the turn banner. Mounted once, by the shell. */

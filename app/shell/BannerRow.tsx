@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { PressTarget } from '@/components/PressTarget';
+import { SPACING, TARGET_SIZES, TEXT_SCALES, type ColorName } from '@/constants/theme';
+import { useAppTheme } from '@/context/theme';
+
+interface BannerRowProps {
+  icon: IconName;
+  text: string;
+  foreground: ColorName;
+  background: ColorName;
+  /** Makes the whole banner a button. */
+  action?: { label: string; onPress(): void };
+}
+
+export function BannerRow({ icon, text, foreground, background, action }: BannerRowProps) {
+  const { colors } = useAppTheme();
+  const rowStyle = [styles.row, { backgroundColor: colors[background] }];
+  const textProps = { variant: 'label', color: foreground, maxScale: TEXT_SCALES.large } as const;
+  const message = (
+    <>
+      <Icon name={icon} size={20} color={foreground} />
+      <AppText {...textProps} aria-live="polite" style={action ? styles.fill : styles.shrink}>
+        {text}
+      </AppText>
+    </>
+  );
+  if (!action) return <View style={rowStyle}>{message}</View>;
+  return (
+    <PressTarget onPress={action.onPress} style={[rowStyle, styles.pressable]}>
+      {message}
+      <AppText {...textProps} weight="bold" style={styles.actionLabel}>
+        {action.label}
+      </AppText>
+    </PressTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.xs,
+  },
+  pressable: { minHeight: TARGET_SIZES.minimum },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  actionLabel: { textDecorationLine: 'underline' },
+});
