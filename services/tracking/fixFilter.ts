@@ -1,4 +1,4 @@
-import { getDistanceM, toLatLon } from '@/utils/geometry';
+import { getDistanceM, movePoint, toLatLon } from '@/utils/geometry';
 
 import { MAX_USABLE_ACCURACY_M, type Fix } from './fix';
 
@@ -22,10 +22,12 @@ const MAX_TIME_STEP_MS = 5 * 60_000;
 const MAX_SPEED_MPS = 55;
 const MAX_SPEED_GAIN_MPS_PER_S = 3;
 const POSITION_MARGIN_M = 20;
+/** Turning and braking between two fixes make dead reckoning miss by up to this times t². */
+const DEAD_RECKONING_ERROR_MPS2 = 0.8;
 /** A smaller confirmed displacement is a receiver correcting itself, not a discontinuity. */
 const MIN_RELOCATION_M = 200;
-const SUSPECT_COUNT_TO_CONFIRM_GAP = 2;
-const SUSPECT_COUNT_TO_CONFIRM_CONTRADICTION = 3;
+const COUNT_TO_CONFIRM_UNLIKELY = 2;
+const COUNT_TO_CONFIRM_IMPOSSIBLE = 3;
 
 /**
  * Decides whether the tracker may use `fix`. One implausible fix changes nothing, and a series of
@@ -35,17 +37,20 @@ export function classifyFix(history: FixHistory, fix: Fix): FixVerdict {
   const { lastFix, suspects } = history;
   if (!isUsable(fix)) return { kind: 'ignored' };
   if (!lastFix) return { kind: 'accepted', previousFix: null };
-  if (canFollow(lastFix, fix)) return { kind: 'accepted', previousFix: lastFix };
+  const isPossible = canFollow(lastFix, fix);
+  if (isPossible && matchesVelocity(lastFix, fix))
+    return { kind: 'accepted', previousFix: lastFix };
   if (isAlreadyCovered(history, lastFix, fix)) return { kind: 'ignored' };
 
   const count = suspects && canFollow(suspects.latestFix, fix) ? suspects.count + 1 : 1;
   const elapsedMs = fix.timestampMs - lastFix.timestampMs;
-  const distanceM = getDistanceM(toLatLon(lastFix), toLatLon(fix));
   const isGap = elapsedMs > MAX_TIME_STEP_MS;
-  if (count < (isGap ? SUSPECT_COUNT_TO_CONFIRM_GAP : SUSPECT_COUNT_TO_CONFIRM_CONTRADICTION)) {
-    return { kind: 'suspect', suspects: { latestFix: fix, count } };
-  }
-  const isContinuous = elapsedMs > 0 && !isGap && distanceM < MIN_RELOCATION_M;
+  const requiredCount =
+    isPossible || isGap ? COUNT_TO_CONFIRM_UNLIKELY : COUNT_TO_CONFIRM_IMPOSSIBLE;
+  if (count < requiredCount) return { kind: 'suspect', suspects: { latestFix: fix, count } };
+
+  const isNear = getDistanceM(toLatLon(lastFix), toLatLon(fix)) < MIN_RELOCATION_M;
+  const isContinuous = isPossible || (elapsedMs > 0 && !isGap && isNear);
   return { kind: 'accepted', previousFix: isContinuous ? lastFix : null };
 }
 
@@ -78,4 +83,19 @@ function canFollow(earlier: Fix, later: Fix): boolean {
   const topSpeedMps = Math.min(MAX_SPEED_MPS, reportedMps + MAX_SPEED_GAIN_MPS_PER_S * elapsedS);
   const reachM = topSpeedMps * elapsedS + earlier.accuracyM + later.accuracyM + POSITION_MARGIN_M;
   return getDistanceM(toLatLon(earlier), toLatLon(later)) <= reachM;
+}
+
+/** True if dead reckoning with the mean of both velocities leads from `earlier` to `later`. */
+function matchesVelocity(earlier: Fix, later: Fix): boolean {
+  // Android reports an unknown speed as 0.
+  if (!earlier.speedMps && !later.speedMps) return true;
+  const elapsedS = (later.timestampMs - earlier.timestampMs) / 1000;
+  let predicted = toLatLon(earlier);
+  let toleranceM = earlier.accuracyM + later.accuracyM + DEAD_RECKONING_ERROR_MPS2 * elapsedS ** 2;
+  for (const { speedMps, bearing } of [earlier, later]) {
+    const distanceM = ((speedMps ?? MAX_SPEED_MPS) * elapsedS) / 2;
+    if (speedMps === null || bearing === null) toleranceM += distanceM;
+    else predicted = movePoint(predicted, bearing, distanceM);
+  }
+  return getDistanceM(predicted, toLatLon(later)) <= toleranceM + POSITION_MARGIN_M / 2;
 }

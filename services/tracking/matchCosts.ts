@@ -15,6 +15,8 @@ import { getHeading, type Motion } from './motion';
 
 export const LEAVE_COST = 3;
 export const REJOIN_COST = 2;
+/** Charged for stopping while detached: a vehicle that stops on the shape is serving it. */
+export const DETACHED_STOP_COST = 1.5;
 /** Charged to every hypothesis but the best, so that noise cannot flip two that fit equally. */
 export const RIVAL_COST = 0.05;
 

@@ -12,6 +12,7 @@ import {
 
 import type { Fix } from './fix';
 import {
+  DETACHED_STOP_COST,
   getAlignmentCost,
   getEvidenceWeight,
   getHeadingCost,
@@ -23,6 +24,7 @@ import {
   RIVAL_COST,
 } from './matchCosts';
 import type { Motion } from './motion';
+import type { PreparedRoute } from './route';
 
 export interface TimedPosition {
   distanceAlongM: number;
@@ -76,16 +78,22 @@ export function createAttachedHypothesis(
 
 /** Matches a fix that has no predecessor, preferring the first pass at or after `lastKnownM`. */
 export function acquireHypotheses(
-  path: Path,
+  { path, stops }: PreparedRoute,
   candidates: Projection[],
   fix: Fix,
   lastKnownM: number,
 ): Hypotheses {
-  const attached = candidates.map((candidate) => {
-    const advanceM = candidate.distanceAlongM - lastKnownM;
+  const expectedM = Math.max(lastKnownM, stops[0]?.distanceAlongM ?? 0);
+  const attached = candidates.flatMap((candidate) => {
+    const skippedM = Math.abs(candidate.distanceAlongM - expectedM);
+    // A depot beside a later part of the trip is not on that part.
+    if (skippedM > MIN_BREAK_M && candidate.offsetM > MAX_REJOIN_OFFSET_M) return [];
     const fitCost = getOffsetCost(candidate, fix) + (getHeadingCost(path, candidate, fix) ?? 0);
-    const backwardCost = advanceM < -MIN_BREAK_M ? ACQUISITION_BACKWARD_COST : 0;
-    const cost = ACQUISITION_WEIGHT * fitCost + getSkipCost(Math.abs(advanceM)) + backwardCost;
+    const isBackward = candidate.distanceAlongM < lastKnownM - MIN_BREAK_M;
+    const cost =
+      ACQUISITION_WEIGHT * fitCost +
+      getSkipCost(skippedM) +
+      (isBackward ? ACQUISITION_BACKWARD_COST : 0);
     return createAttachedHypothesis(candidate, fix.timestampMs, cost);
   });
   return rankHypotheses([
@@ -112,12 +120,13 @@ export function advanceHypotheses(
 function detachCheapest(hypotheses: Hypotheses, motion: Motion): Hypothesis {
   const detached = hypotheses.find((hypothesis) => hypothesis.offsetM === null);
   const parent = detached && detached.cost <= LEAVE_COST ? detached : hypotheses[0];
+  const parentCost = parent === detached ? parent.cost : LEAVE_COST;
   return {
     distanceAlongM: parent.distanceAlongM,
     offsetM: null,
     detachedM: parent.detachedM + motion.travelM,
     origin: parent.origin,
-    cost: (parent === detached ? parent.cost : LEAVE_COST) + getEvidenceWeight(motion),
+    cost: parentCost + getEvidenceWeight(motion) + (motion.hasJustStopped ? DETACHED_STOP_COST : 0),
   };
 }
 

@@ -13,6 +13,7 @@ export interface Motion {
   travelM: number;
   /** Upper bound on the distance driven. */
   maxTravelM: number;
+  hasJustStopped: boolean;
 }
 
 const MAX_ODOMETER_INTERVAL_S = 6;
@@ -34,5 +35,6 @@ export function measureMotion(previousFix: Fix, fix: Fix): Motion {
   // Android reports an unknown speed as 0, so a zero odometer does not rule out movement.
   const travelM = odometerM || Math.max(0, chordM - fix.accuracyM / 2);
   const maxTravelM = Math.max(chordM, odometerM ?? UNOBSERVED_SPEED_MPS * elapsedS);
-  return { elapsedS, chordM, odometerM, travelM, maxTravelM };
+  const hasJustStopped = fix.speedMps === 0 && (previousFix.speedMps ?? 0) > 0;
+  return { elapsedS, chordM, odometerM, travelM, maxTravelM, hasJustStopped };
 }

@@ -1,4 +1,10 @@
-import { clampValue, interpolateValue } from '@/utils/geometry';
+import {
+  clampValue,
+  getDistanceM,
+  interpolateValue,
+  toLatLon,
+  type Projection,
+} from '@/utils/geometry';
 
 import type { Fix } from './fix';
 import {
@@ -15,32 +21,55 @@ import type { TrackerState } from './state';
 const OUTSIDE_FIX_COUNT_TO_LEAVE = 3;
 /** Driving this far near the shape without following it, such as against it, is off route too. */
 const MAX_DETACHED_M = 250;
+const MAX_DRIFT_PER_ACCURACY = 2;
 const SMOOTHING_GAIN_PER_S = 0.25;
 
 /** Updates `status`, `distanceAlongM` and the matcher's fields for an accepted fix. */
 export function advanceProgress(
-  { path }: PreparedRoute,
+  route: PreparedRoute,
   state: TrackerState,
   previousFix: Fix | null,
   fix: Fix,
 ): TrackerState {
-  const candidates = findCandidates(path, fix);
+  const candidates = findCandidates(route.path, fix);
   const motion = previousFix && measureMotion(previousFix, fix);
-  const hypotheses = motion
-    ? advanceHypotheses(path, candidates, fix, motion, state.hypotheses)
-    : acquireHypotheses(path, candidates, fix, state.distanceAlongM);
-  const best = hypotheses[0];
-  const outsideFixCount = candidates.length === 0 ? state.outsideFixCount + 1 : 0;
+  const position =
+    motion && isStillStanding(state, fix)
+      ? state
+      : matchPosition(route, candidates, state, motion, fix);
+  const { distanceAlongM, hypotheses, standingPoint } = position;
 
-  const isAttached = best.offsetM !== null;
-  const hasLeft = outsideFixCount >= OUTSIDE_FIX_COUNT_TO_LEAVE || best.detachedM > MAX_DETACHED_M;
-  const detachedStatus = hasLeft ? 'off_route' : state.status;
+  const best = hypotheses[0];
+  const isOutside = candidates.length === 0 || best.detachedM > MAX_DETACHED_M;
+  const outsideFixCount = isOutside ? state.outsideFixCount + 1 : 0;
+  let { status } = state;
+  if (outsideFixCount >= OUTSIDE_FIX_COUNT_TO_LEAVE) status = 'off_route';
+  else if (best.offsetM !== null) status = 'on_route';
+  return { ...state, status, distanceAlongM, hypotheses, standingPoint, outsideFixCount };
+}
+
+/** The position of a standing vehicle drifts. Matching that drift would move it along the trip. */
+function isStillStanding({ standingPoint }: TrackerState, fix: Fix): boolean {
+  if (!standingPoint || fix.speedMps !== 0) return false;
+  return getDistanceM(standingPoint, toLatLon(fix)) <= MAX_DRIFT_PER_ACCURACY * fix.accuracyM;
+}
+
+function matchPosition(
+  route: PreparedRoute,
+  candidates: Projection[],
+  state: TrackerState,
+  motion: Motion | null,
+  fix: Fix,
+): Pick<TrackerState, 'distanceAlongM' | 'hypotheses' | 'standingPoint'> {
+  const hypotheses = motion
+    ? advanceHypotheses(route.path, candidates, fix, motion, state.hypotheses)
+    : acquireHypotheses(route, candidates, fix, state.distanceAlongM);
+  const best = hypotheses[0];
   const distanceAlongM =
-    isAttached && motion && isSameTrack(best, state.hypotheses[0])
-      ? clampValue(smoothDistance(state.distanceAlongM, best, motion, fix), 0, path.lengthM)
+    motion && best.offsetM !== null && isSameTrack(best, state.hypotheses[0])
+      ? clampValue(smoothDistance(state.distanceAlongM, best, motion, fix), 0, route.path.lengthM)
       : best.distanceAlongM;
-  const status = isAttached ? 'on_route' : detachedStatus;
-  return { ...state, status, distanceAlongM, hypotheses, outsideFixCount };
+  return { distanceAlongM, hypotheses, standingPoint: fix.speedMps === 0 ? toLatLon(fix) : null };
 }
 
 /** Blends dead reckoning with the match, and stays within the fix's accuracy of the match. */

@@ -1,3 +1,5 @@
+import type { LatLon } from '@/utils/geometry';
+
 import type { FixHistory } from './fixFilter';
 import { createDetachedHypothesis, type Hypotheses } from './matcher';
 import type { PreparedRoute } from './route';
@@ -18,6 +20,8 @@ export interface TrackerState extends FixHistory {
   /** One per stop. The array and its elements keep their identity while unchanged. */
   stopVisits: StopVisit[];
   hypotheses: Hypotheses;
+  /** Where the vehicle came to a stand. Null while it moves or its speed is unknown. */
+  standingPoint: LatLon | null;
   /** Consecutive accepted fixes that were outside the corridor around the shape. */
   outsideFixCount: number;
 }
@@ -34,6 +38,7 @@ export function createTrackerState(route: PreparedRoute): TrackerState {
     priorFixAtMs: null,
     suspects: null,
     hypotheses: [createDetachedHypothesis(0)],
+    standingPoint: null,
     outsideFixCount: 0,
   };
 }

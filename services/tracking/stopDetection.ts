@@ -55,6 +55,8 @@ export function detectStopsAlongShape(
 
     const arrivalMs = findArrivalMs(stop);
     if (arrivalMs !== null) next = recordArrival(next, index, arrivalMs);
+    const previousVisit = next.stopVisits[index - 1];
+    if (previousVisit?.departedAtMs === null && previousVisit.arrivedAtMs !== null) continue;
     const departureMs = findDepartureMs(stop, next.stopVisits[index]?.arrivedAtMs !== null);
     if (departureMs !== null) next = recordDepartures(next, index, departureMs);
   }

@@ -1,4 +1,5 @@
 /** The two cases in which the tracker withdraws what it has recorded. */
+import type { Fix } from './fix';
 import type { PreparedRoute } from './route';
 import {
   countArrivals,
@@ -22,8 +23,8 @@ export function applyLayoverRule(
   fixes: FixPair,
 ): TrackerState {
   const firstStop = route.stops[0];
-  if (firstStop?.departureMs === undefined || state.nextStopIndex === 0) return state;
-  if (fixes.fix.timestampMs >= firstStop.departureMs) return state;
+  if (!firstStop || state.nextStopIndex === 0 || !isBeforeTrip(route, state, fixes.fix))
+    return state;
 
   // A stop that the driver skipped while standing at it has not been returned to.
   const isStillThere =
@@ -37,6 +38,21 @@ export function applyLayoverRule(
     ...state.stopVisits.slice(1).map(clearVisit),
   ];
   return attachAtStop(replaceStopVisits(state, stopVisits), firstStop, fixes);
+}
+
+/**
+ * A vehicle that has never been at the first stop may still be on its way there, along the route.
+ * That stays the likelier reading until the middle of the trip's schedule.
+ */
+function isBeforeTrip({ stops }: PreparedRoute, state: TrackerState, fix: Fix): boolean {
+  const startMs = stops[0]?.departureMs;
+  const hasBeenAtFirstStop = state.stopVisits[0]?.arrivedAtMs !== null;
+  if (startMs === undefined) {
+    const hasServedStops = countArrivals(state.stopVisits) > MAX_WITHDRAWN_ARRIVAL_COUNT;
+    return !hasBeenAtFirstStop && !hasServedStops && state.status === 'off_route';
+  }
+  const endMs = stops[stops.length - 1]?.departureMs ?? startMs;
+  return fix.timestampMs < (hasBeenAtFirstStop ? startMs : (startMs + endMs) / 2);
 }
 
 /** True if the trip itself passes the first stop again here, and the vehicle has served it so far. */

@@ -7,6 +7,7 @@ export {
   getTurnDegrees,
   interpolatePoint,
   interpolateValue,
+  movePoint,
   offsetPoint,
   toLatLon,
   type LatLon,

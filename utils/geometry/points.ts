@@ -53,6 +53,12 @@ export function offsetPoint(origin: LatLon, eastM: number, northM: number): LatL
   ];
 }
 
+/** Planar, so valid over tens of kilometers. */
+export function movePoint(origin: LatLon, bearing: number, distanceM: number): LatLon {
+  const radians = bearing * RADIANS_PER_DEGREE;
+  return offsetPoint(origin, distanceM * Math.sin(radians), distanceM * Math.cos(radians));
+}
+
 /**
  * Returns the ratio in [0, 1] at which the line segment `from`–`to` is first within `radiusM` of
  * `center`, or null if it never is.
