@@ -176,7 +176,6 @@ export const outbox = sqliteTable(
     itemId: text(),
     type: text().$type<OutboxRecord['type']>().notNull(),
     record: json<OutboxRecord>().notNull(),
-    createdAtMs: integer().notNull(),
     /** The server lacks the record's parent; the row is left out until the next poll. */
     isDeferred: flag().default(false),
     rejectionReason: text(),

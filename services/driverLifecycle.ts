@@ -9,9 +9,12 @@ const DOWNLOAD_RETRY_INTERVAL_MS = 60_000;
 const SIGN_OUT_UPLOAD_TIMEOUT_MS = 8_000;
 
 export type SignOutCheck =
-  | { status: 'allowed' | 'shift_open' | 'alert_unsent' | 'inspection_unsent' }
-  /** The items stay on the device until this driver signs in again. */
-  | { status: 'items_unsent'; itemCount: number };
+  | 'allowed'
+  | 'shift_open'
+  | 'alert_unsent'
+  | 'inspection_unsent'
+  /** Allowed: the items stay on the device until this driver signs in again. */
+  | 'items_unsent';
 
 /** Reads the state that belongs to the current shift, or clears it when there is none. */
 async function loadShiftState({ inspections, schedule, trip, messages }: DriverServices) {
@@ -116,15 +119,14 @@ export function startDriverServices(services: DriverServices): () => Promise<voi
 /** Tries to upload the queue, then says whether the driver may sign out. */
 export async function checkSignOut(services: DriverServices): Promise<SignOutCheck> {
   const { shift, sync, emergency, inspections } = services;
-  if (shift.getShift()) return { status: 'shift_open' };
+  if (shift.getShift()) return 'shift_open';
   const uploads = Promise.all([emergency.delivery.sendAll(), sync.uploadNow()]);
   await waitAtMost(uploads, SIGN_OUT_UPLOAD_TIMEOUT_MS);
 
-  if (emergency.delivery.hasUnsentAlert()) return { status: 'alert_unsent' };
-  if (await inspections.hasUnsentCriticalFailure()) return { status: 'inspection_unsent' };
-  const { waitingItemCount, groups } = sync.store.getState();
-  const isQueueEmpty = groups.every((group) => group.rejectionReason !== null);
-  return isQueueEmpty
-    ? { status: 'allowed' }
-    : { status: 'items_unsent', itemCount: waitingItemCount };
+  if (emergency.delivery.hasUnsentAlert()) return 'alert_unsent';
+  if (await inspections.hasUnsentCriticalFailure()) return 'inspection_unsent';
+  const hasWaitingRows = sync.store
+    .getState()
+    .groups.some((group) => group.rejectionReason === null);
+  return hasWaitingRows ? 'items_unsent' : 'allowed';
 }

@@ -80,7 +80,6 @@ export function createDriverServices(
     outbox: createOutbox({
       database,
       driverId: driver.id,
-      getNowMs: dependencies.getNowMs,
       onEnqueued: () => void Promise.all([sync.uploadIfDue(), sync.refreshSummary()]),
     }),
   };

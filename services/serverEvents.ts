@@ -9,7 +9,7 @@ export async function completeDownloads({ schedule, baseMap, trip }: DriverServi
   if (run?.trip && !run.guidance) {
     const plan = await schedule.readTripPlan(run.trip.id);
     const isSamePattern = plan?.trip.patternId === run.trip.patternId;
-    if (isSamePattern && plan.guidance) await trip.attachGuidance(run.id, plan.guidance);
+    if (isSamePattern && plan?.guidance) await trip.attachGuidance(run.id, plan.guidance);
   }
   await baseMap.completeDownload();
 }
@@ -33,15 +33,20 @@ export async function applyServerState(
   if (state.shiftClosedAt) await closeShift(services, shiftId);
 }
 
+async function refreshAgency({ scope, session }: DriverServices) {
+  const result = await scope.api.getAgency();
+  if (result.isOk) await session.updateAgency(result.data);
+}
+
 /** Catches up on everything that may have been missed, since the server is reachable again. */
 export async function handleConnected(services: DriverServices) {
-  const { scope, session, sync, emergency, guidance, assignments } = services;
+  const { sync, emergency, guidance, assignments } = services;
   guidance.retryRouting();
   await Promise.all([
     emergency.delivery.sendAll(),
     sync.uploadNow(),
     assignments.fetchAssignments().then(() => completeDownloads(services)),
-    scope.api.getAgency().then((result) => result.isOk && session.updateAgency(result.data)),
+    refreshAgency(services),
   ]);
 }
 

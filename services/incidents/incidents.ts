@@ -8,12 +8,21 @@ import type { LocationService } from '@/services/location/location';
 import { findNearStopName } from '@/services/location/nearStop';
 import { toPhotoEntries } from '@/services/photos/photos';
 import type { ShiftService } from '@/services/shift/shift';
+import type { QueueSummary } from '@/services/sync/queueSummary';
 import type { TripService } from '@/services/trip/trip';
 import { toInstant } from '@/utils/instant';
 
 import { incidentFormSchema } from './incidentForm';
 
 export type IncidentReport = typeof incidentReports.$inferSelect;
+
+/** A report stays queued until its photos are uploaded too. */
+export function getReportState(report: IncidentReport, { unsentDocuments }: QueueSummary) {
+  if (!report.isSubmitted) return 'draft';
+  const unsent = unsentDocuments[report.id];
+  if (!unsent) return 'uploaded';
+  return unsent.isRejected ? 'rejected' : 'queued';
+}
 
 interface IncidentCollaborators {
   shift: ShiftService;

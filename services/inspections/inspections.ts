@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { and, eq, sql } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 
@@ -31,6 +32,8 @@ export interface InspectionsState {
   tripBlocker: TripBlocker | null;
 }
 
+const toResult = ({ passed }: InspectionRecord) => (passed ? 'passed' : 'out_of_service');
+
 export type InspectionsService = ReturnType<typeof createInspectionsService>;
 
 export function createInspectionsService(scope: DriverScope, shiftService: ShiftService) {
@@ -41,6 +44,7 @@ export function createInspectionsService(scope: DriverScope, shiftService: Shift
     vehicleLocks: {},
     tripBlocker: 'inspection_required',
   }));
+  const mutex = new Mutex();
   const matchDraft = (shiftId: string, kind: InspectionKind) =>
     and(eq(inspectionDrafts.shiftId, shiftId), eq(inspectionDrafts.kind, kind));
 
@@ -62,7 +66,7 @@ export function createInspectionsService(scope: DriverScope, shiftService: Shift
     store.setState({ pre, post: findLatest('post'), vehicleLocks, tripBlocker });
   }
 
-  async function submitInspection(
+  async function saveInspection(
     kind: InspectionKind,
     draft: InspectionDraft,
     items: ChecklistItem[],
@@ -70,6 +74,10 @@ export function createInspectionsService(scope: DriverScope, shiftService: Shift
     const shift = shiftService.getShift();
     const form = readInspectionForm(draft, items);
     if (!shift || !form) return 'incomplete';
+    const { pre, post } = store.getState();
+    const submitted = kind === 'pre' ? pre : shift.status === 'post_trip' && post;
+    if (submitted) return toResult(submitted);
+
     const { photos, criticalDefects: defects, ...readings } = form;
     const id = scope.createUuid();
     const shiftId = shift.id;
@@ -91,13 +99,17 @@ export function createInspectionsService(scope: DriverScope, shiftService: Shift
     });
     if (!isSaved) return 'not_saved';
     await load();
-    return record.passed ? 'passed' : 'out_of_service';
+    return toResult(record);
   }
 
   return {
     store,
     load,
-    submitInspection,
+
+    /** A repeated submit returns the first one's result and stores nothing. */
+    submitInspection(kind: InspectionKind, draft: InspectionDraft, items: ChecklistItem[]) {
+      return mutex.runExclusive(() => saveInspection(kind, draft, items));
+    },
 
     async readDraft(kind: InspectionKind): Promise<InspectionDraft | null> {
       const isDraft = matchDraft(shiftService.getShift()?.id ?? '', kind);

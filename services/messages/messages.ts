@@ -17,6 +17,8 @@ export interface MessagesState {
   /** The shift's thread, in the order in which this device learned of each message. */
   thread: ThreadMessage[];
   unreadCount: number;
+  /** Typed text, kept while the driver is on another screen. */
+  draftText: string;
 }
 
 const isUnread = ({ direction, state }: Pick<ThreadMessage, 'direction' | 'state'>) =>
@@ -30,7 +32,7 @@ export function createMessagesService(
   socket: Pick<DriverSocket, 'sendEvent'>,
 ) {
   const { database } = scope;
-  const store = createStore<MessagesState>(() => ({ thread: [], unreadCount: 0 }));
+  const store = createStore<MessagesState>(() => ({ thread: [], unreadCount: 0, draftText: '' }));
   const getShiftId = () => shiftService.getShift()?.id;
   // Only a fetch advances the cursor: a socket event may follow one that was missed.
   let fetched = { shiftId: '', cursor: 0 };
@@ -90,6 +92,7 @@ export function createMessagesService(
     store,
     load,
     receiveMessages,
+    setDraftText: (draftText: string) => store.setState({ draftText }),
 
     /** Fetches what was missed, if the server's cursor for the shift is ahead. */
     async catchUp(shiftId: string, serverCursor: number) {

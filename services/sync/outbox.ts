@@ -21,14 +21,13 @@ type Outcome = Pick<SyncResult, 'status' | 'reason'>;
 interface OutboxOptions {
   database: Database;
   driverId: string;
-  getNowMs(): number;
   onEnqueued(): void;
 }
 
 export type Outbox = ReturnType<typeof createOutbox>;
 
 /** One driver's ordered queue of records that the server has not accepted yet. */
-export function createOutbox({ database, driverId, getNowMs, onEnqueued }: OutboxOptions) {
+export function createOutbox({ database, driverId, onEnqueued }: OutboxOptions) {
   const isOwn = eq(outbox.driverId, driverId);
 
   return {
@@ -38,11 +37,9 @@ export function createOutbox({ database, driverId, getNowMs, onEnqueued }: Outbo
       const isSaved = await database.write(async (queries) => {
         const entries = await work(queries);
         entryCount = entries.length;
-        const createdAtMs = getNowMs();
         const rows = entries.map((entry) => ({
           ...entry,
           driverId,
-          createdAtMs,
           type: entry.record.type,
         }));
         if (rows.length > 0) await queries.insert(outbox).values(rows);

@@ -1,4 +1,4 @@
-import { and, count, countDistinct, eq, isNotNull, isNull, min, sql } from 'drizzle-orm';
+import { and, count, countDistinct, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/database/database';
 import { outbox, positionSamples, type OutboxRecord } from '@/database/schema';
@@ -9,8 +9,6 @@ export type QueuedType = OutboxRecord['type'] | 'position';
 export interface QueueGroup {
   type: QueuedType;
   rowCount: number;
-  /** Null for positions. */
-  oldestAtMs: number | null;
   rejectionReason: string | null;
 }
 
@@ -19,7 +17,7 @@ export interface QueueSummary {
   waitingItemCount: number;
   groups: QueueGroup[];
   /** The reports and inspections that have rows in the queue, by ID. */
-  unsentDocuments: Record<string, { pendingPhotoCount: number; isRejected: boolean }>;
+  unsentDocuments: Record<string, { isRejected: boolean }>;
 }
 
 export const EMPTY_QUEUE: QueueSummary = { waitingItemCount: 0, groups: [], unsentDocuments: {} };
@@ -35,7 +33,6 @@ export async function readQueueSummary(queries: Queries, driverId: string): Prom
     .select({
       type: outbox.type,
       rowCount: count(),
-      oldestAtMs: min(outbox.createdAtMs),
       rejectionReason: outbox.rejectionReason,
     })
     .from(outbox)
@@ -51,7 +48,6 @@ export async function readQueueSummary(queries: Queries, driverId: string): Prom
   const documents = await queries
     .select({
       id: sql<string>`${outbox.itemId}`,
-      pendingPhotoCount: sql<number>`sum(${eq(outbox.type, 'photo')})`,
       isRejected: sql`max(${isNotNull(outbox.rejectionReason)})`.mapWith(Boolean),
     })
     .from(outbox)
@@ -62,7 +58,7 @@ export async function readQueueSummary(queries: Queries, driverId: string): Prom
     waitingItemCount: items?.itemCount ?? 0,
     groups: [
       ...recordGroups,
-      ...positionGroups.map((group) => ({ ...group, type: 'position' as const, oldestAtMs: null })),
+      ...positionGroups.map((group) => ({ ...group, type: 'position' as const })),
     ],
     unsentDocuments: Object.fromEntries(documents.map(({ id, ...state }) => [id, state])),
   };

@@ -46,7 +46,7 @@ export const countEventRecordSchema = z
     seq: nonNegativeIntegerSchema.nullable(),
     kind: z.enum(countEvents.kind.enumValues),
     fareCode: createTextSchema(1, 200).nullable(),
-    delta: z.literal([1, -1]),
+    delta: z.union([z.literal(1), z.literal(-1)]),
     recordedAt: instantSchema,
   })
   .refine(({ kind, fareCode }) => (kind === 'fare') === (fareCode !== null), {

@@ -74,7 +74,6 @@ CREATE TABLE `outbox` (
 	`item_id` text,
 	`type` text NOT NULL,
 	`record` text NOT NULL,
-	`created_at_ms` integer NOT NULL,
 	`is_deferred` integer DEFAULT false NOT NULL,
 	`rejection_reason` text,
 	FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON UPDATE no action ON DELETE restrict

@@ -1,0 +1,85 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { RootScreenProps } from '@/app/routes';
+import { Button } from '@/components/Button';
+import { ButtonGroup } from '@/components/ButtonGroup';
+import { Card } from '@/components/Card';
+import { DetailRow } from '@/components/DetailRow';
+import { EmptyState } from '@/components/EmptyState';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { useAgency, useDriverServices, usePlatform } from '@/context/services';
+
+export function OutOfServiceScreen({ navigation }: RootScreenProps<'OutOfService'>) {
+  const { shift: shiftService, inspections } = useDriverServices();
+  const { systemLinks } = usePlatform();
+  const { dispatchPhone } = useAgency();
+  const shift = useStore(shiftService.store, (state) => state.shift);
+  const defects = useStore(
+    inspections.store,
+    (state) => state.vehicleLocks[shift?.vehicle.id ?? ''],
+  );
+  const isCleared = shift !== null && !defects;
+  const isInspected = shift?.status === 'post_trip';
+
+  useEffect(() => {
+    if (!isCleared) return;
+    const leaveScreen = () => navigation.popTo('Tabs', { screen: 'Trips' });
+    // A driver who is writing to dispatch finishes first.
+    return navigation.isFocused() ? leaveScreen() : navigation.addListener('focus', leaveScreen);
+  }, [isCleared, navigation]);
+
+  function endShift() {
+    if (isInspected) navigation.replace('EndShift');
+    else navigation.replace('Inspection', { kind: 'post' });
+  }
+
+  const footer = (
+    <ButtonGroup>
+      {dispatchPhone && (
+        <Button
+          label="Call dispatch"
+          icon="phone"
+          onPress={() => void systemLinks.dialPhone(dispatchPhone)}
+        />
+      )}
+      <Button
+        label="Message dispatch"
+        variant={dispatchPhone ? 'outlined' : 'gradient'}
+        onPress={() => navigation.navigate('DispatchThread')}
+      />
+      <Button
+        label={isInspected ? 'Continue to end shift' : 'End shift and change vehicle'}
+        variant="text"
+        onPress={endShift}
+      />
+    </ButtonGroup>
+  );
+
+  return (
+    <ScreenFrame
+      title={`Bus ${shift?.vehicle.fleetNumber ?? ''}`}
+      onBack={navigation.goBack}
+      footer={footer}
+      hasFooterBorder={false}
+    >
+      <EmptyState
+        isProminent
+        tone="error"
+        icon="bus-alert"
+        title="Out of service"
+        detail="Call dispatch. Trips stay locked until they clear this vehicle."
+      />
+      {defects?.map(({ itemId, label, note }) => (
+        <Card key={itemId}>
+          <DetailRow
+            icon="close-circle"
+            iconColor="error"
+            label={label}
+            detail={note ?? undefined}
+          />
+        </Card>
+      ))}
+    </ScreenFrame>
+  );
+}
