@@ -29,7 +29,7 @@ registerApp({
   tokenStorage: createTokenStorage(),
   fileStorage: createFileStorage(),
   locationSource,
-  networkMonitor: createNetworkMonitor(serverUrl),
+  networkMonitor: createNetworkMonitor(),
   foregroundMonitor: createForegroundMonitor(),
   photoSource: createPhotoSource(),
   speech: createSpeech(),

@@ -2,21 +2,21 @@ import NetInfo from '@react-native-community/netinfo';
 
 import type { NetworkMonitor } from '@/services/sync/deviceSignals';
 
-export function createNetworkMonitor(serverUrl: string): NetworkMonitor {
-  // By default NetInfo polls Google on iOS, and on Android trusts the system's own check against
-  // Google, which fails on a private network that reaches only the agency's server.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityTest: async (response) => response.ok,
-    useNativeReachability: false,
-  });
+/**
+ * Reports whether the device has a network; the services learn from their own requests whether the
+ * server answers. NetInfo's `isInternetReachable` is not used, because it means "Google answers",
+ * which is false on a private network that reaches only the agency's server.
+ */
+export function createNetworkMonitor(): NetworkMonitor {
+  // By default NetInfo polls Google on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     subscribe(listener) {
       let lastIsConnected: boolean | undefined;
       return NetInfo.addEventListener((state) => {
-        // Each field is null while it is being determined.
-        const isConnected = state.isConnected !== false && state.isInternetReachable !== false;
+        // Null means that the state is still unknown.
+        const isConnected = state.isConnected !== false;
         if (isConnected === lastIsConnected) return;
         lastIsConnected = isConnected;
         listener(isConnected);
