@@ -10,7 +10,7 @@ const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'satur
 type Shape = TripPattern & { id: string; directionId: number };
 
 /** Returns the rows of each file of the demo agency's GTFS feed. */
-export function createGtfsTables() {
+export function createGtfsTables(timezone = DEMO_AGENCY.timezone) {
   const mainStreets = createMainStreets();
   const routes = ROUTES.map((route) => ({
     route,
@@ -29,7 +29,7 @@ export function createGtfsTables() {
       {
         agency_name: DEMO_AGENCY.name,
         agency_url: 'https://riverton.example',
-        agency_timezone: DEMO_AGENCY.timezone,
+        agency_timezone: timezone,
       },
     ],
     'calendar.txt': [

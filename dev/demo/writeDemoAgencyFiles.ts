@@ -15,14 +15,14 @@ import { generateTown } from './town';
 const ZIP_ENTRY_DATE = '2020-01-01T12:00:00';
 
 /** Writes the files that the admin commands import, and returns their paths. */
-export async function writeDemoAgencyFiles(outputDirectory: string) {
+export async function writeDemoAgencyFiles(outputDirectory: string, timezone?: string) {
   const paths = {
     gtfsPath: path.join(outputDirectory, 'gtfs.zip'),
     mapPath: path.join(outputDirectory, 'map.osm.pbf'),
     vehiclesPath: path.join(outputDirectory, 'vehicles.csv'),
   };
   await mkdir(outputDirectory, { recursive: true });
-  await writeFile(paths.gtfsPath, createGtfsArchive());
+  await writeFile(paths.gtfsPath, createGtfsArchive(timezone));
   await writeFile(paths.mapPath, writeOsmPbf(convertToOsmData(generateTown())));
   await writeFile(paths.vehiclesPath, formatCsv(VEHICLES));
   return paths;
@@ -32,8 +32,8 @@ function formatCsv(rows: object[]): string {
   return stringify(rows, { header: true });
 }
 
-function createGtfsArchive(): Uint8Array {
-  const entries = Object.entries(createGtfsTables()).map(([fileName, rows]) => [
+function createGtfsArchive(timezone?: string): Uint8Array {
+  const entries = Object.entries(createGtfsTables(timezone)).map(([fileName, rows]) => [
     fileName,
     strToU8(formatCsv(rows)),
   ]);
