@@ -112,6 +112,8 @@ export type TextSize = keyof typeof TEXT_SCALES;
 export const SPACING = { xs: 4, sm: 8, md: 12, gutter: 16, lg: 24, xl: 32 } as const;
 export const RADII = { input: 8, card: 12, large: 16, sheet: 28 } as const;
 export const TARGET_SIZES = { minimum: 48, button: 56, tripAction: 64, count: 80 } as const;
+/** The shadow of a control that floats over the map. */
+export const FLOATING_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.22)';
 
 /** Forms and lists are centered at this width on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 640;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GradientFill } from '@/components/GradientFill';
 import { Icon, type IconName } from '@/components/Icon';
 import { PressTarget, type PressTargetProps } from '@/components/PressTarget';
-import { RADII, TARGET_SIZES, type ColorName } from '@/constants/theme';
+import { FLOATING_SHADOW, RADII, TARGET_SIZES, type ColorName } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
 
 interface IconButtonProps extends Omit<PressTargetProps, 'children' | 'disabled'> {
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.card },
   outlined: { borderWidth: 1.5 },
   clipped: { overflow: 'hidden' },
-  floating: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.22)' },
+  floating: { boxShadow: FLOATING_SHADOW },
 });
