@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { StatusBanners } from '@/components/StatusBanners';
+import { SPACING, TARGET_SIZES } from '@/constants/theme';
+import { usePlatform } from '@/context/services';
+import { useAppTheme } from '@/context/theme';
+import { useReserveTop } from '@/hooks/useReserveTop';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import type { ActiveRun } from '@/services/trip/tripRun';
+
+import { StepPreview } from './banner/StepPreview';
+import { TripNotices } from './banner/TripNotices';
+import { TurnBanner } from './banner/TurnBanner';
+import { TripMap } from './map/TripMap';
+import { PANEL_HANDLE_HEIGHT, StopPanel } from './stops/StopPanel';
+import { SUMMARY_ROW_HEIGHT } from './stops/StopRow';
+import { CURRENT_ROW_HEIGHTS } from './stops/StopSummary';
+import { TripControls } from './TripControls';
+import { UndoBars } from './UndoBars';
+
+/** In a shorter window, the collapsed panel shows only the current stop. */
+const MIN_HEIGHT_FOR_NEIGHBOR_STOPS = 720;
+/** The strip of map that stays visible above the expanded panel. */
+const MAP_STRIP_HEIGHT = 52;
+
+/** The turn banner, the map under its stop panel, and the controls, from top to bottom. */
+export function PortraitLayout({ run }: { run: ActiveRun }) {
+  const { colors } = useAppTheme();
+  const { width, height } = useWindowDimensions();
+  const { sosFrame, topBarHeight } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const hasMap = usePlatform().MapCanvas !== null;
+  const [isListExpanded, setIsListExpanded] = useState(!hasMap);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const [mapHeight, setMapHeight] = useState(0);
+  useReserveTop(bannerHeight);
+
+  const summaryHeight =
+    height >= MIN_HEIGHT_FOR_NEIGHBOR_STOPS
+      ? CURRENT_ROW_HEIGHTS.short + 2 * SUMMARY_ROW_HEIGHT
+      : CURRENT_ROW_HEIGHTS.tall;
+  const panelHeight = run.trip ? PANEL_HANDLE_HEIGHT + summaryHeight : 0;
+
+  return (
+    <View style={[styles.screen, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      <View
+        style={{
+          minHeight: insets.top + topBarHeight,
+          paddingTop: insets.top,
+          backgroundColor: colors.banner,
+        }}
+        onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+      >
+        <TurnBanner run={run} width={width} headlineEndInset={sosFrame.width + SPACING.xs} />
+      </View>
+      <StatusBanners />
+      <View
+        style={styles.mapArea}
+        onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
+      >
+        <TripMap run={run} insetBottom={panelHeight} />
+        <View style={styles.mapCorner}>
+          <StepPreview variant="tab" />
+          <View style={styles.notices}>
+            <TripNotices />
+          </View>
+        </View>
+        {run.trip && (
+          <StopPanel
+            run={run}
+            width={width}
+            collapsedHeight={panelHeight}
+            expandedHeight={Math.max(panelHeight, mapHeight - MAP_STRIP_HEIGHT)}
+            isExpanded={isListExpanded}
+            onExpandedChange={setIsListExpanded}
+          />
+        )}
+        <UndoBars bottom={isListExpanded && run.trip ? 0 : panelHeight + SPACING.sm} />
+      </View>
+      <TripControls run={run} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  mapArea: { flex: 1, overflow: 'hidden' },
+  mapCorner: { marginRight: TARGET_SIZES.minimum + SPACING.lg, pointerEvents: 'none' },
+  notices: { marginLeft: SPACING.md },
+});

@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+
+import type { CountEventRecord, FareType } from '@/api/types';
+import { UndoBar } from '@/components/UndoBar';
+import { UNDO_WINDOW_MS } from '@/constants/timing';
+import { useAgency, useDriverServices } from '@/context/services';
+
+/** Offers to undo the last Board, Alight or fare tap, while that is possible. */
+export function CountUndoBar() {
+  const { counts } = useDriverServices();
+  const { fareTypes } = useAgency();
+  const event = useStore(counts.store, (state) => state.undoableCount);
+  if (!event) return null;
+
+  return (
+    <UndoBar
+      key={event.id}
+      message={describeCount(event, fareTypes)}
+      durationMs={UNDO_WINDOW_MS}
+      onUndo={counts.undoLastCount}
+    />
+  );
+}
+
+function describeCount({ kind, fareCode }: CountEventRecord, fareTypes: FareType[]): string {
+  if (kind === 'board') return '1 boarded';
+  if (kind === 'alight') return '1 alighted';
+  return `${fareTypes.find(({ code }) => code === fareCode)?.label ?? fareCode} fare added`;
+}
