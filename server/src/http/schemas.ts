@@ -24,7 +24,8 @@ export function createTextSchema(minLength: number, maxLength: number) {
 /** Copied from the schedule by the device, and not checked against it: a re-import may follow. */
 export const scheduleTextSchema = createTextSchema(0, 1000);
 
-export const nonNegativeIntegerSchema = z.int32().min(0);
+export const MAX_INT32 = 2 ** 31 - 1;
+export const nonNegativeIntegerSchema = z.int().min(0).max(MAX_INT32);
 export const revisionSchema = nonNegativeIntegerSchema.describe(
   'Increases with each change on the device; the highest revision wins',
 );

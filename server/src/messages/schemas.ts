@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, instantSchema } from '../http/schemas.js';
+import { createTextSchema, idSchema, instantSchema, MAX_INT32 } from '../http/schemas.js';
 import { shiftContextShape, shiftRecordListQuerySchema } from '../shifts/schemas.js';
 import { messages } from './tables.js';
 
@@ -48,12 +48,7 @@ export type SendMessageRequest = z.infer<typeof sendMessageRequestSchema>;
 
 export const driverMessageQuerySchema = z.object({
   shiftId: idSchema.optional(),
-  afterCursor: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(2 ** 31 - 1)
-    .default(0),
+  afterCursor: z.coerce.number().int().min(0).max(MAX_INT32).default(0),
 });
 export type DriverMessageQuery = z.infer<typeof driverMessageQuerySchema>;
 
