@@ -30,6 +30,25 @@ const ORDINALS = [
 ];
 const LANE_COUNTS = ['lane', 'two lanes', 'three lanes'];
 
+const DIRECTION_ABBREVIATIONS = new Map([
+  ['N', 'North'],
+  ['E', 'East'],
+  ['S', 'South'],
+  ['W', 'West'],
+]);
+const SUFFIX_ABBREVIATIONS = new Map([
+  ['Av', 'Avenue'],
+  ['Ave', 'Avenue'],
+  ['Blvd', 'Boulevard'],
+  ['Ct', 'Court'],
+  ['Dr', 'Drive'],
+  ['Hwy', 'Highway'],
+  ['Ln', 'Lane'],
+  ['Pkwy', 'Parkway'],
+  ['Rd', 'Road'],
+  ['St', 'Street'],
+]);
+
 const ACTIONS: Record<Turn['maneuver'], string> = {
   straight: 'continue straight',
   slight_left: 'bear left',
@@ -55,16 +74,17 @@ const ACTIONS: Record<Turn['maneuver'], string> = {
 export function describeDeparture(bearing: number, street: string | null): Instruction {
   const direction = COMPASS_DIRECTIONS[Math.round(bearing / 45) % COMPASS_DIRECTIONS.length];
   const instruction = street ? `Head ${direction} on ${street}` : `Head ${direction}`;
-  return { instruction, spokenText: instruction };
+  return { instruction, spokenText: expandStreetName(instruction, street) };
 }
 
 export function describeTurn(turn: Turn, previousStreet: string | null): Instruction {
   const action = describeAction(turn, previousStreet);
   // The banner draws the lanes; a driver who only listens needs them in words.
   const lanes = turn.roundabout ? null : describeLanes(turn.lanes);
+  const spokenAction = expandStreetName(action, turn.street);
   return {
     instruction: capitalizeText(action),
-    spokenText: capitalizeText(lanes ? `use the ${lanes} to ${action}` : action),
+    spokenText: capitalizeText(lanes ? `use the ${lanes} to ${spokenAction}` : spokenAction),
   };
 }
 
@@ -92,6 +112,17 @@ function describeLanes(lanes: Lane[]): string | null {
   if (lanes.slice(0, activeCount).every((lane) => lane.isActive)) return `left ${countText}`;
   if (lanes.slice(-activeCount).every((lane) => lane.isActive)) return `right ${countText}`;
   return null;
+}
+
+/** Spells out "N Main St" in `text`. Position decides: "St Marys Rd" and "E Street" start as is. */
+function expandStreetName(text: string, street: string | null): string {
+  if (!street) return text;
+  const expandedWords = street.split(' ').map((word, index, words) => {
+    const abbreviation = word.replace(/\.$/, '');
+    if (index === 0) return (words.length > 2 && DIRECTION_ABBREVIATIONS.get(abbreviation)) || word;
+    return (index === words.length - 1 && SUFFIX_ABBREVIATIONS.get(abbreviation)) || word;
+  });
+  return text.endsWith(street) ? text.slice(0, -street.length) + expandedWords.join(' ') : text;
 }
 
 function capitalizeText(text: string): string {

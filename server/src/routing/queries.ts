@@ -1,10 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
-import { vehicleTypes } from '../vehicles/tables.js';
+import { STANDARD_BUS } from '../imports/defaults.js';
+import { patterns } from '../schedule/tables.js';
+import { isShiftOpen, shifts } from '../shifts/tables.js';
+import { vehicles, vehicleTypes } from '../vehicles/tables.js';
+import type { Point } from './line.js';
 import type { VehicleDimensions } from './valhalla/roadGraph.js';
-
-/** Stands in for the fleet until the agency has imported its vehicles. */
-const STANDARD_BUS: VehicleDimensions = { heightM: 3.4, widthM: 2.6, lengthM: 12.5, weightT: 19 };
 
 const dimensionColumns = {
   heightM: vehicleTypes.heightM,
@@ -24,6 +25,21 @@ export async function findVehicleType(
   return type ?? null;
 }
 
+export async function findShiftVehicle(
+  transaction: Transaction,
+  driverId: string,
+): Promise<VehicleDimensions | null> {
+  const [type] = await transaction
+    .select(dimensionColumns)
+    .from(shifts)
+    .innerJoin(vehicles, eq(vehicles.id, shifts.vehicleId))
+    .innerJoin(vehicleTypes, eq(vehicleTypes.id, vehicles.typeId))
+    .where(and(eq(shifts.driverId, driverId), isShiftOpen))
+    .orderBy(desc(shifts.receivedAt))
+    .limit(1);
+  return type ?? null;
+}
+
 /** The maximum of each dimension over the agency's vehicle types, so that every one of them fits. */
 export async function getLargestVehicle(transaction: Transaction): Promise<VehicleDimensions> {
   const types = await transaction.select(dimensionColumns).from(vehicleTypes);
@@ -34,4 +50,9 @@ export async function getLargestVehicle(transaction: Transaction): Promise<Vehic
     lengthM: Math.max(a.lengthM, b.lengthM),
     weightT: Math.max(a.weightT, b.weightT),
   }));
+}
+
+export async function listStopPoints(transaction: Transaction): Promise<Point[]> {
+  const rows = await transaction.select({ stops: patterns.stops }).from(patterns);
+  return rows.flatMap(({ stops }) => stops.map(({ lat, lon }): Point => [lat, lon]));
 }

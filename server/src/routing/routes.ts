@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ProblemError, requireFound } from '../http/problem.js';
 import { defineRoute } from '../http/route.js';
 import { findTripPattern } from '../schedule/tripQueries.js';
-import { findVehicleType, getLargestVehicle } from './queries.js';
+import { findShiftVehicle, findVehicleType, getLargestVehicle } from './queries.js';
 import { baseMapSchema, directionsSchema, guidanceSchema, routeQuerySchema } from './schemas.js';
 
 export const routingRoutes = [
@@ -37,7 +37,8 @@ export const routingRoutes = [
       const vehicle = await withTransaction(async (transaction) =>
         typeId
           ? requireFound(await findVehicleType(transaction, typeId), `Vehicle type ${typeId}`)
-          : getLargestVehicle(transaction),
+          : ((await findShiftVehicle(transaction, caller.userId)) ??
+            getLargestVehicle(transaction)),
       );
       return routing.getDirections(caller.agencyId, {
         from: { point: from, heading },

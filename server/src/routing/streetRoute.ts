@@ -8,6 +8,8 @@ export interface Turn {
   /** The street taken; for a roundabout, the street of its exit. */
   street: string | null;
   lanes: Lane[];
+  /** No other street can be taken here. */
+  isForced?: boolean;
   /** The destination on the sign at a ramp or fork. */
   signedDestination?: string;
   roundabout?: { exit: number; turnDegrees: number };

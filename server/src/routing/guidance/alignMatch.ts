@@ -6,8 +6,9 @@ import {
   slicePoints,
 } from '../line.js';
 import type { Line, Point } from '../line.js';
-import type { StreetRoute } from '../streetRoute.js';
+import { isUTurn, type StreetRoute } from '../streetRoute.js';
 import type { SnappedPoints } from '../valhalla/roadGraph.js';
+import { measureTurnDegrees } from '../geometricTurns.js';
 
 export interface ShapeSample {
   point: Point;
@@ -32,7 +33,9 @@ export interface MatchedInterval {
 /** A matched street never lies farther than this from the published shape. */
 const MAX_OFFSET_M = 50;
 /** Streets that are this much longer than the shape between two samples contain a detour. */
-const MAX_EXCESS_LENGTH_M = 60;
+const MAX_EXCESS_LENGTH_M = 2 * MAX_OFFSET_M;
+/** A matched U-turn is genuine only if the shape turns by at least this much around it. */
+const MIN_SHAPE_REVERSAL_DEGREES = 110;
 /** Snapped points and route geometry are both rounded to about 0.1 m. */
 const SNAP_TOLERANCE_M = 1;
 
@@ -55,7 +58,10 @@ export function alignMatch(
     if (start?.route === end.route) {
       const fromM = samples[startIndex]!.distanceAlongM;
       const toM = samples[endIndex]!.distanceAlongM;
-      if (followsShape({ start, end }, shape, fromM, toM)) {
+      if (
+        followsShape({ start, end }, shape, fromM, toM) &&
+        !hasSpuriousUTurn({ start, end }, shape, fromM, toM)
+      ) {
         // Valhalla leaves some samples unsnapped inside a route; their intervals have no length.
         intervals.fill({ start: end, end }, startIndex, endIndex);
         intervals[startIndex] = { start, end };
@@ -88,6 +94,31 @@ function followsShape({ start, end }: MatchedInterval, shape: Line, fromM: numbe
   return (
     streets.points.every((point) => isNear(nearbyShape, point)) &&
     getVerticesBetween(shape, fromM, toM).every((point) => isNear(streets, point))
+  );
+}
+
+function hasSpuriousUTurn(
+  { start, end }: MatchedInterval,
+  shape: Line,
+  fromM: number,
+  toM: number,
+) {
+  const hasUTurn = start.route.turns.some(
+    (turn) =>
+      isUTurn(turn) &&
+      turn.distanceAlongM >= start.distanceAlongM &&
+      turn.distanceAlongM < end.distanceAlongM,
+  );
+  if (!hasUTurn) return false;
+  return [0, MAX_OFFSET_M].every(
+    (marginM) =>
+      Math.abs(
+        measureTurnDegrees(
+          shape,
+          Math.max(1, fromM - marginM),
+          Math.min(shape.lengthM - 1, toM + marginM),
+        ),
+      ) < MIN_SHAPE_REVERSAL_DEGREES,
   );
 }
 

@@ -3,7 +3,7 @@ import type { Line, Point } from '../line.js';
 import { createBareRoute, getSpanAt } from '../streetRoute.js';
 import type { StreetRoute, StreetSpan, Turn } from '../streetRoute.js';
 import type { MatchedInterval, ShapeSample } from './alignMatch.js';
-import { findGeometricTurns } from './geometricTurns.js';
+import { findGeometricTurns } from '../geometricTurns.js';
 
 export interface GuidedRoute extends StreetRoute {
   /** Length of the stretches that follow the shape because no street matched. */
@@ -20,6 +20,7 @@ interface Section {
 
 /** Shape vertices this close to a seam are dropped, so that the line does not jog sideways. */
 const SEAM_BLEND_M = 10;
+const CARRIAGEWAY_BLEND_M = 20;
 /** The turn off a street into an unmatched stretch can lie this far outside that stretch. */
 const SEAM_TURN_MARGIN_M = 25;
 /** A geometric turn this close to a matched one is the same turn. */
@@ -104,7 +105,16 @@ function groupSections(
     if (previous?.route === route) previous.toM = toM;
     else sections.push({ route, fromM, toM, isMatched: interval !== null });
   }
-  return sections;
+  return sections.map((section, index) =>
+    sections[index - 1]?.isMatched ? blendSeam(section) : section,
+  );
+}
+
+/** Two matches can meet on parallel carriageways; starting later makes the jump a diagonal. */
+function blendSeam(section: Section): Section {
+  const fromM = Math.min(section.fromM + CARRIAGEWAY_BLEND_M, section.toM);
+  const skipsTurn = moveItems(section.route.turns, { ...section, toM: fromM }, 0).length > 0;
+  return section.isMatched && !skipsTurn ? { ...section, fromM } : section;
 }
 
 /** The shape's points in an unmatched section. Its neighbors supply the points at the seams. */

@@ -11,9 +11,6 @@ export function createBuilderConfig(graphDirectory: string, drivingSide: Driving
     logging: { type: 'std_out', color: false },
     mjolnir: {
       tile_dir: graphDirectory,
-      // Without footways and cycleways in the graph, a relaxed match cannot put a bus on them.
-      include_pedestrian: false,
-      include_bicycle: false,
       // Told to use an admin database and given none, Valhalla marks every road left-hand drive.
       data_processing: { use_admin_db: drivingSide === 'left' },
     },
@@ -57,9 +54,10 @@ export function createActorConfig(graphDirectory: string) {
     },
     meili: {
       mode: 'auto',
-      customizable: ['search_radius', 'turn_penalty_factor', 'gps_accuracy'],
+      customizable: [],
       default: {
-        sigma_z: 4.07,
+        // A published shape is drawn less accurately than the GPS trace that Valhalla expects.
+        sigma_z: 8,
         gps_accuracy: 5,
         beta: 3,
         max_route_distance_factor: 5,
@@ -70,7 +68,8 @@ export function createActorConfig(graphDirectory: string) {
         search_radius: 50,
         geometry: false,
         route: true,
-        turn_penalty_factor: 0,
+        // High enough that noise in a shape does not pull the match into side streets.
+        turn_penalty_factor: 500,
       },
       grid: { size: 500, cache_size: 100_240 },
     },

@@ -20,7 +20,7 @@ interface OsrmStep {
   mode: 'driving' | 'ferry';
   driving_side: DrivingSide;
   maneuver: { type: string; modifier?: string; exit?: number };
-  intersections: [{ geometry_index: number; lanes?: OsrmLane[] }];
+  intersections: [{ geometry_index: number; entry: boolean[]; lanes?: OsrmLane[] }];
 }
 
 interface OsrmLane {
@@ -55,7 +55,7 @@ export function parseRoute({ geometry, legs: [leg] }: OsrmRoute): StreetRoute {
 
   for (const [stepIndex, step] of leg.steps.slice(0, -1).entries()) {
     const nextStep = leg.steps[stepIndex + 1]!;
-    const { geometry_index: startIndex, lanes = [] } = step.intersections[0];
+    const { geometry_index: startIndex, entry, lanes = [] } = step.intersections[0];
     const endIndex = nextStep.intersections[0].geometry_index;
     const street = getFirstName(step.name) ?? getFirstName(step.ref);
 
@@ -73,6 +73,7 @@ export function parseRoute({ geometry, legs: [leg] }: OsrmRoute): StreetRoute {
       maneuver,
       street,
       lanes: lanes.map(parseLane),
+      isForced: entry.filter((canEnter) => canEnter).length <= 1,
       signedDestination: step.destinations?.split(/[,:]/)[0],
     };
     if (step.maneuver.exit && nextStep.maneuver.type.startsWith('exit')) {

@@ -30,8 +30,7 @@ export type RouteResult =
   | { status: 'found'; route: StreetRoute; snappedWaypoints: Point[] }
   | { status: 'outside_map' | 'no_route' };
 
-/** `relaxed` ignores one-way streets, turn restrictions and access rules. */
-export type MatchMode = 'strict' | 'relaxed';
+export type MatchMode = keyof typeof MATCH_COSTING_OPTIONS;
 
 /** For each input point, where it was snapped to and on which route; null where it was not. */
 export type SnappedPoints = ({ route: StreetRoute; point: Point } | null)[];
@@ -51,8 +50,6 @@ export interface RoadGraph {
 /** A point farther than this from every street is outside the map. */
 export const SEARCH_CUTOFF_M = 200;
 const DEFAULT_HEADING_TOLERANCE_DEGREES = 45;
-/** High enough that noise in a shape does not pull the match into side streets. */
-const MATCH_TURN_PENALTY_FACTOR = 500;
 
 /** Valhalla's codes for "distance exceeds the limit" and "no suitable edges near location". */
 const OUTSIDE_MAP_ERROR_CODES = [154, 171];
@@ -64,6 +61,12 @@ const RESTRICTION_DIMENSIONS: Record<string, keyof VehicleDimensions> = {
   max_width: 'widthM',
   max_length: 'lengthM',
   max_weight: 'weightT',
+};
+
+const MATCH_COSTING_OPTIONS = {
+  strict: {},
+  any_direction: { ignore_oneways: true, ignore_restrictions: true },
+  any_access: { ignore_oneways: true, ignore_restrictions: true, ignore_access: true },
 };
 
 const DIRECTIONS_OPTIONS = {
@@ -120,20 +123,12 @@ export function createRoadGraph(actor: Actor): RoadGraph {
   }
 
   async function matchPoints(points: Point[], mode: MatchMode): Promise<SnappedPoints> {
-    const isRelaxed = mode === 'relaxed';
     try {
       const { matchings, tracepoints } = (await actor.traceRoute({
         ...DIRECTIONS_OPTIONS,
-        costing_options: {
-          bus: {
-            ignore_access: isRelaxed,
-            ignore_oneways: isRelaxed,
-            ignore_restrictions: isRelaxed,
-          },
-        },
+        costing_options: { bus: MATCH_COSTING_OPTIONS[mode] },
         shape: points.map(([lat, lon]) => ({ lat, lon })),
         shape_match: 'map_snap',
-        trace_options: { turn_penalty_factor: MATCH_TURN_PENALTY_FACTOR },
       })) as TraceResponse;
       const routes = matchings.map(parseRoute);
       return tracepoints.map((tracepoint) => {

@@ -1,11 +1,11 @@
-import { getChordBearing, getTurnDegrees, type Line } from '../line.js';
-import type { Turn } from '../streetRoute.js';
+import { getChordBearing, getTurnDegrees, type Line } from './line.js';
+import type { Turn } from './streetRoute.js';
 
 /** Bearings are measured over this distance, which smooths out the jitter of a recorded shape. */
 const BEARING_WINDOW_M = 25;
 /** Bends of one direction that are closer together than this form one turn. */
 const MAX_BEND_SPACING_M = 25;
-const MIN_TURN_DEGREES = 35;
+export const MIN_TURN_DEGREES = 35;
 const MIN_REGULAR_TURN_DEGREES = 55;
 const MIN_SHARP_TURN_DEGREES = 130;
 const MIN_U_TURN_DEGREES = 155;
