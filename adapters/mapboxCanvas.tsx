@@ -15,13 +15,21 @@ import { StyleSheet } from 'react-native';
 
 import type { MapCamera, MapCanvasProps, MapLayer } from '@/context/mapCanvas';
 
+interface LayerProps {
+  id: string;
+  sourceID?: string;
+  minZoomLevel?: number;
+  filter?: MapLayer['filter'];
+  style: object;
+}
+
 /** The only remote resource in the style. A glyph request carries no position. */
 const GLYPHS_URL = 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf';
 const FONT_STACKS = {
   medium: ['DIN Pro Medium', 'Arial Unicode MS Regular'],
   bold: ['DIN Pro Bold', 'Arial Unicode MS Bold'],
 };
-const LAYER_COMPONENTS = {
+const LAYER_COMPONENTS: Record<MapLayer['type'], ComponentType<LayerProps>> = {
   fill: FillLayer,
   line: LineLayer,
   circle: CircleLayer,

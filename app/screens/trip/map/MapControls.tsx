@@ -22,7 +22,7 @@ export function MapControls({ isOverview, onToggleOverview }: MapControlsProps) 
   const isVoiceEnabled = useStore(preferences.store, (state) => state.isVoiceEnabled);
 
   function toggleVoice() {
-    if (isVoiceEnabled) scope.speech.stop();
+    if (isVoiceEnabled) scope.speech.stopSpeaking();
     void preferences.updatePreferences({ isVoiceEnabled: !isVoiceEnabled });
   }
 
