@@ -29,6 +29,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>) {
     async (sql, params: SqlValue[]) => ({
       rows: await (await getConnection()).executeQuery(sql, params),
     }),
+    // The driver reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 
