@@ -12,6 +12,8 @@ const untranspiledPackages = [
 
 module.exports = {
   preset: 'jest-expo',
+  // Resolves Reanimated's worklets to their JavaScript implementation.
+  resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: [
     '/node_modules/',
