@@ -1,4 +1,5 @@
 import path from 'node:path';
+import proxyAddress from 'proxy-addr';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -22,8 +23,11 @@ const serverSettingsSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number('must be a number').int().min(2).default(10),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
-  TRUSTED_PROXIES: commaSeparatedList,
-  CORS_ORIGINS: commaSeparatedList,
+  TRUSTED_PROXIES: commaSeparatedList.refine(isProxyList, 'must list IP addresses or subnets'),
+  CORS_ORIGINS: commaSeparatedList.refine(
+    (origins) => origins.every(isOrigin),
+    'must list origins such as https://console.example.org',
+  ),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -90,4 +94,17 @@ function assertProductionSettings({ JWT_SECRET, TLS_CERT_FILE, TRUSTED_PROXIES }
       'Production requires TLS: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES for a proxy that terminates it',
     );
   }
+}
+
+function isProxyList(addresses: string[]): boolean {
+  try {
+    proxyAddress.compile(addresses);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function isOrigin(text: string): boolean {
+  return URL.canParse(text) && new URL(text).origin === text;
 }
