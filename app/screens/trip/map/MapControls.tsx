@@ -18,13 +18,8 @@ interface MapControlsProps {
 
 export function MapControls({ isOverview, onToggleOverview }: MapControlsProps) {
   const navigation = useNavigation();
-  const { preferences, scope } = useDriverServices();
+  const { preferences } = useDriverServices();
   const isVoiceEnabled = useStore(preferences.store, (state) => state.isVoiceEnabled);
-
-  function toggleVoice() {
-    if (isVoiceEnabled) scope.speech.stopSpeaking();
-    void preferences.updatePreferences({ isVoiceEnabled: !isVoiceEnabled });
-  }
 
   return (
     <View style={styles.column}>
@@ -33,7 +28,7 @@ export function MapControls({ isOverview, onToggleOverview }: MapControlsProps) 
         icon={isVoiceEnabled ? 'volume-high' : 'volume-off'}
         color={isVoiceEnabled ? 'text' : 'error'}
         label={isVoiceEnabled ? 'Mute voice' : 'Unmute voice'}
-        onPress={toggleVoice}
+        onPress={() => void preferences.updatePreferences({ isVoiceEnabled: !isVoiceEnabled })}
       />
       {onToggleOverview && (
         <IconButton

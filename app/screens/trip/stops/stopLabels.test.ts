@@ -1,0 +1,14 @@
+import type { ScheduleStatus } from '@/services/trip/stopProgress';
+
+import { describeSchedule } from './stopLabels';
+
+test.each<[ScheduleStatus, string]>([
+  [{ kind: 'on_time' }, 'On time'],
+  [{ kind: 'late', minutes: 7 }, '+7 min late'],
+  [{ kind: 'early', minutes: 2 }, '2 min early'],
+  [{ kind: 'hold', untilMs: Date.parse('2027-01-11T14:47:00Z') }, 'Hold until 8:47'],
+  [{ kind: 'countdown', departsInMs: 250_000 }, 'In 4 min'],
+  [{ kind: 'countdown', departsInMs: 44_200 }, 'In 45 s'],
+])('%j reads "%s"', (status, expectedLabel) => {
+  expect(describeSchedule(status, 'America/Regina')?.label).toBe(expectedLabel);
+});
