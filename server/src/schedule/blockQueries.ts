@@ -3,7 +3,7 @@ import { assignments } from '../assignments/tables.js';
 import type { Transaction } from '../database/database.js';
 import { listServiceDays, runsOn, type ServicePeriod } from './calendarQueries.js';
 import type { Assignment, Block } from './schemas.js';
-import { toInstant } from './serviceDays.js';
+import { createInstantFormatter } from './serviceDays.js';
 import { blockServices } from './tables.js';
 
 const naturalOrder = new Intl.Collator('en', { numeric: true });
@@ -16,6 +16,7 @@ export async function listBlocks(
 ): Promise<Block[]> {
   const { blockId, name, kind } = blockServices;
   const endS = sql<number>`max(${blockServices.endS})`;
+  const formatInstant = createInstantFormatter();
   const blocks: Block[] = [];
 
   for (const day of await listServiceDays(transaction, period)) {
@@ -34,7 +35,7 @@ export async function listBlocks(
       .having(sql`${endS} >= ${day.minEndS}`);
 
     for (const { startS, endS, ...block } of rows) {
-      const times = { startsAt: toInstant(day, startS), endsAt: toInstant(day, endS) };
+      const times = { startsAt: formatInstant(day, startS), endsAt: formatInstant(day, endS) };
       blocks.push({ ...block, serviceDate: day.date, ...times });
     }
   }

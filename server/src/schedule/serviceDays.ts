@@ -36,6 +36,25 @@ export function getCurrentServiceDays(nowMs: number, timezone: string): ServiceD
   return [getServiceDay(today, timezone), ...earlierDays];
 }
 
-export function toInstant(day: ServiceDay, timeS: number): string {
-  return new Date(day.startMs + timeS * 1000).toISOString();
+export type InstantFormatter = (day: ServiceDay, timeS: number) => string;
+
+/**
+ * The formatter gives what `Date.toISOString` would, but calls it once per hour of the day:
+ * calling it for every stop time took most of the time of listing a block's trips.
+ */
+export function createInstantFormatter(): InstantFormatter {
+  const prefixesByHour = new Map<number, string>();
+  const padDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
+
+  return function formatInstant(day, timeS) {
+    const epochS = day.startMs / 1000 + timeS;
+    const hour = Math.floor(epochS / 3600);
+    let prefix = prefixesByHour.get(hour);
+    if (prefix === undefined) {
+      prefix = new Date(hour * 3_600_000).toISOString().replace('00:00.000Z', '');
+      prefixesByHour.set(hour, prefix);
+    }
+    const secondOfHour = epochS - hour * 3600;
+    return `${prefix}${padDigits(Math.floor(secondOfHour / 60))}:${padDigits(secondOfHour % 60)}.000Z`;
+  };
 }

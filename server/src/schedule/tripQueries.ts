@@ -2,7 +2,7 @@ import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
 import { listServiceDays, runsOn, type ServicePeriod } from './calendarQueries.js';
 import type { Route, StopTime, Trip } from './schemas.js';
-import { toInstant, type ServiceDay } from './serviceDays.js';
+import { createInstantFormatter, type InstantFormatter, type ServiceDay } from './serviceDays.js';
 import { patterns, routes, shapes, trips, type LatLon, type PatternStop } from './tables.js';
 import { formatTripInstanceId, parseTripInstanceId } from './tripInstanceId.js';
 
@@ -52,11 +52,12 @@ export async function listTrips(
   );
   const patternsById = new Map(patternRows.map((pattern) => [pattern.patternId, pattern]));
 
+  const formatInstant = createInstantFormatter();
   return departures
     .sort((a, b) => getStartMs(a) - getStartMs(b))
     .flatMap((departure) => {
       const pattern = patternsById.get(departure.trip.patternId);
-      return pattern ? [toTrip(departure, pattern)] : [];
+      return pattern ? [toTrip(departure, pattern, formatInstant)] : [];
     });
 }
 
@@ -88,14 +89,18 @@ function getStartMs({ day, trip }: Departure): number {
   return day.startMs + trip.startS * 1000;
 }
 
-function toTrip({ day, trip, route }: Departure, { patternId, shape, stops }: TripPattern): Trip {
+function toTrip(
+  { day, trip, route }: Departure,
+  { patternId, shape, stops }: TripPattern,
+  formatInstant: InstantFormatter,
+): Trip {
   const { gtfsTripId, startS, headsign, blockId } = trip;
   const stopTimes = stops.map(({ stopId, name, lat, lon }, index): StopTime => {
     const stopTime = trip.stopTimes[index];
     if (!stopTime) throw new Error(`Trip ${gtfsTripId} has no stop time at index ${index}`);
     const [seq, arrivalOffsetS, departureOffsetS, isTimepoint] = stopTime;
-    const arrival = toInstant(day, startS + arrivalOffsetS);
-    const departure = toInstant(day, startS + departureOffsetS);
+    const arrival = formatInstant(day, startS + arrivalOffsetS);
+    const departure = formatInstant(day, startS + departureOffsetS);
     return { stopId, seq, name, lat, lon, arrival, departure, isTimepoint };
   });
 

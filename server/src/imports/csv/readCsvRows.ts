@@ -1,7 +1,5 @@
 import type { Readable } from 'node:stream';
-
 import { CsvError, parse } from 'csv-parse';
-
 import { InputError, type FileLocation } from '../inputError.js';
 
 export interface CsvFile {

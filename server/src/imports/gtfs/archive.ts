@@ -1,7 +1,5 @@
 import { posix } from 'node:path';
-
 import { openPromise, type Entry, type ZipFile } from 'yauzl';
-
 import type { CsvFile } from '../csv/readCsvRows.js';
 import { InputError } from '../inputError.js';
 

@@ -1,5 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
 import { DateTime } from 'luxon';
-
 import {
   createValueError,
   getText,
@@ -60,10 +60,18 @@ export function getDistanceTraveled(row: CsvRow): number | null {
   return Number.isFinite(distance) ? distance : null;
 }
 
-export function requireUniqueId(row: CsvRow, column: string, known: Map<string, unknown>): string {
-  const id = requireText(row, column);
-  if (known.has(id)) throw createCellError(row, column, `"${id}" is also on an earlier line.`);
-  return id;
+/** Adds the record under the ID in `idColumn`. Real feeds repeat whole rows, which is harmless. */
+export function addUniqueRecord<T>(
+  records: Map<string, T>,
+  row: CsvRow,
+  idColumn: string,
+  record: T,
+) {
+  const id = requireText(row, idColumn);
+  if (records.has(id) && !isDeepStrictEqual(records.get(id), record)) {
+    throw createCellError(row, idColumn, `"${id}" is also on an earlier line, with other values.`);
+  }
+  records.set(id, record);
 }
 
 export function requireReference<T>(

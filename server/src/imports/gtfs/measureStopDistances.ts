@@ -22,6 +22,7 @@ interface Segment {
 /** One way to place the stops so far: the latest at `distanceAlongM`, the rest in `previous`. */
 interface Placement {
   distanceAlongM: number;
+  /** The sum of the stops' offsets from the shape and of their wrong-side costs. */
   totalCostM: number;
   previous: Placement | null;
 }
@@ -33,6 +34,7 @@ const METERS_PER_DEGREE = 111_195;
 const MAX_WRONG_SIDE_COST_M = 20;
 /** Keeps rounding noise from deciding between two passes of the same street. */
 const TIE_TOLERANCE_M = 0.001;
+const SHAPE_START: Placement = { distanceAlongM: 0, totalCostM: 0, previous: null };
 
 /**
  * Returns each stop's distance from the first, along the shape, or in straight lines when the
@@ -57,42 +59,56 @@ export function measureStopDistances(stops: Position[], shape: LatLon[]): number
 
 /** Returns each stop's distance along the shape. A feed does not say which side traffic keeps to. */
 function locateStops(points: Point[], segments: Segment[]): number[] {
-  const best = pickBetter(
-    placeStops(points, segments, 'right'),
-    placeStops(points, segments, 'left'),
-  );
+  const onRight = placeStops(points, segments, 'right');
+  const onLeft = placeStops(points, segments, 'left');
   const distancesAlongM: number[] = [];
-  for (let placement: Placement | null = best; placement; placement = placement.previous) {
+  let placement = isCheaper(onLeft, onRight) ? onLeft : onRight;
+  for (; placement.previous; placement = placement.previous) {
     distancesAlongM.push(placement.distanceAlongM);
   }
   return distancesAlongM.reverse();
 }
 
 /**
- * Places the stops on the shape in order, with the least total offset (Viterbi over segments).
+ * Places the stops on the shape in order, at the least total cost (dynamic programming).
  * Taking each stop's nearest point would pick the wrong pass of a loop or an out-and-back.
  */
 function placeStops(points: Point[], segments: Segment[], curbSide: CurbSide): Placement {
-  let placements: Placement[] = [];
-  for (const point of points) {
-    const previousPlacements = placements;
-    let bestOnEarlierSegment: Placement | undefined;
-
-    placements = segments.map((segment, index) => {
-      const previous = previousPlacements[index] ?? null;
-      const onSameSegment = placeOnSegment(point, segment, curbSide, previous);
-      const best = bestOnEarlierSegment
-        ? pickBetter(placeOnSegment(point, segment, curbSide, bestOnEarlierSegment), onSameSegment)
-        : onSameSegment;
-      if (previous) bestOnEarlierSegment = pickBetter(bestOnEarlierSegment ?? previous, previous);
-      return best;
-    });
-  }
-  return placements.reduce(pickBetter);
+  let candidates = [SHAPE_START];
+  for (const point of points) candidates = placeNextStop(candidates, point, segments, curbSide);
+  return candidates.at(-1) ?? SHAPE_START;
 }
 
-function pickBetter(earlier: Placement, later: Placement): Placement {
-  return later.totalCostM < earlier.totalCostM - TIE_TOLERANCE_M ? later : earlier;
+/**
+ * Keeps at most one candidate per segment, and only if it is cheaper than those before it: a
+ * placement that is both farther along and costlier than another cannot lead to the best result.
+ */
+function placeNextStop(
+  candidates: Placement[],
+  point: Point,
+  segments: Segment[],
+  curbSide: CurbSide,
+): Placement[] {
+  const nextCandidates: Placement[] = [];
+  let cheapest: Placement | undefined;
+  let firstIndex = 0;
+
+  for (const segment of segments) {
+    // The stop can follow the cheapest candidate before this segment, or the one on it.
+    while ((candidates[firstIndex + 1]?.distanceAlongM ?? Infinity) <= segment.startM) firstIndex++;
+    for (let index = firstIndex; index < candidates.length; index++) {
+      const previous = candidates[index];
+      if (!previous || previous.distanceAlongM > segment.startM + segment.lengthM) break;
+      const placement = placeOnSegment(point, segment, curbSide, previous);
+      if (!cheapest || isCheaper(placement, cheapest)) cheapest = placement;
+    }
+    if (cheapest && cheapest !== nextCandidates.at(-1)) nextCandidates.push(cheapest);
+  }
+  return nextCandidates;
+}
+
+function isCheaper(placement: Placement, other: Placement): boolean {
+  return placement.totalCostM < other.totalCostM - TIE_TOLERANCE_M;
 }
 
 /** Takes the segment's nearest point that is not behind the previous stop. */
@@ -100,19 +116,19 @@ function placeOnSegment(
   point: Point,
   segment: Segment,
   curbSide: CurbSide,
-  previous: Placement | null,
+  previous: Placement,
 ): Placement {
   const { start, direction, startM, lengthM } = segment;
   const x = point.x - start.x;
   const y = point.y - start.y;
-  const minM = Math.max(0, (previous?.distanceAlongM ?? 0) - startM);
+  const minM = Math.max(0, previous.distanceAlongM - startM);
   const alongM = Math.min(lengthM, Math.max(minM, x * direction.x + y * direction.y));
   const offsetM = getLength(x - alongM * direction.x, y - alongM * direction.y);
   const side: CurbSide = direction.x * y - direction.y * x > 0 ? 'left' : 'right';
   const wrongSideCostM = side === curbSide ? 0 : Math.min(offsetM, MAX_WRONG_SIDE_COST_M);
   return {
     distanceAlongM: startM + alongM,
-    totalCostM: (previous?.totalCostM ?? 0) + offsetM + wrongSideCostM,
+    totalCostM: previous.totalCostM + offsetM + wrongSideCostM,
     previous,
   };
 }

@@ -2,7 +2,7 @@ import { requireInteger, requireText } from '../csv/cells.js';
 import { readCsvRows, type CsvFile } from '../csv/readCsvRows.js';
 import { createCellError, InputError } from '../inputError.js';
 import type { GtfsArchive } from './archive.js';
-import { requireDate, requireUniqueId } from './cells.js';
+import { addUniqueRecord, requireDate } from './cells.js';
 
 interface Calendar {
   serviceId: string;
@@ -41,8 +41,8 @@ async function readWeeklyCalendars(file: CsvFile): Promise<Calendar[]> {
   const columns = { required: ['service_id', 'start_date', 'end_date', ...WEEKDAYS] };
   const calendars = new Map<string, Calendar>();
   for await (const row of readCsvRows(file, columns)) {
-    const serviceId = requireUniqueId(row, 'service_id', calendars);
-    calendars.set(serviceId, {
+    const serviceId = requireText(row, 'service_id');
+    addUniqueRecord(calendars, row, 'service_id', {
       serviceId,
       startDate: requireDate(row, 'start_date'),
       endDate: requireDate(row, 'end_date'),

@@ -1,8 +1,8 @@
 import type { Route } from '../../schedule/schemas.js';
-import { getText } from '../csv/cells.js';
+import { getText, requireText } from '../csv/cells.js';
 import { readCsvRows } from '../csv/readCsvRows.js';
 import type { GtfsArchive } from './archive.js';
-import { requireUniqueId } from './cells.js';
+import { addUniqueRecord } from './cells.js';
 
 const COLUMNS = {
   required: ['route_id'],
@@ -15,11 +15,11 @@ const DEFAULT_COLORS = ['#0F766E', '#1D4ED8', '#7E22CE', '#B45309', '#BE185D', '
 export async function readRoutes(archive: GtfsArchive): Promise<Map<string, Route>> {
   const routes = new Map<string, Route>();
   for await (const row of readCsvRows(archive.requireFile('routes.txt'), COLUMNS)) {
-    const id = requireUniqueId(row, 'route_id', routes);
+    const id = requireText(row, 'route_id');
     const longName = getText(row, 'route_long_name');
     const shortName = getText(row, 'route_short_name') || longName || id;
     const hexDigits = /^#?([0-9a-f]{6})$/i.exec(getText(row, 'route_color'))?.[1];
-    routes.set(id, {
+    addUniqueRecord(routes, row, 'route_id', {
       id,
       shortName,
       longName: longName || shortName,

@@ -1,8 +1,8 @@
 import type { PatternStop } from '../../schedule/tables.js';
-import { getText } from '../csv/cells.js';
+import { getText, requireText } from '../csv/cells.js';
 import { readCsvRows } from '../csv/readCsvRows.js';
 import type { GtfsArchive } from './archive.js';
-import { requireCoordinates, requireUniqueId } from './cells.js';
+import { addUniqueRecord, requireCoordinates } from './cells.js';
 
 const COLUMNS = {
   required: ['stop_id', 'stop_lat', 'stop_lon'],
@@ -16,8 +16,8 @@ export async function readStops(archive: GtfsArchive): Promise<Map<string, Patte
   const stops = new Map<string, PatternStop>();
   for await (const row of readCsvRows(archive.requireFile('stops.txt'), COLUMNS)) {
     if (PATHWAY_LOCATION_TYPES.includes(getText(row, 'location_type'))) continue;
-    const stopId = requireUniqueId(row, 'stop_id', stops);
-    stops.set(stopId, {
+    const stopId = requireText(row, 'stop_id');
+    addUniqueRecord(stops, row, 'stop_id', {
       stopId,
       name: getText(row, 'stop_name') || stopId,
       ...requireCoordinates(row, 'stop_lat', 'stop_lon'),

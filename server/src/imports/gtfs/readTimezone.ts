@@ -1,5 +1,4 @@
 import { IANAZone } from 'luxon';
-
 import { createValueError, getText } from '../csv/cells.js';
 import { readCsvRows } from '../csv/readCsvRows.js';
 import { InputError } from '../inputError.js';

@@ -4,15 +4,17 @@ import { createValueError, getText, requireInteger, requireText } from '../csv/c
 import { readCsvRows } from '../csv/readCsvRows.js';
 import { createCellError } from '../inputError.js';
 import type { GtfsArchive } from './archive.js';
-import { requireReference, requireServiceTime, requireUniqueId } from './cells.js';
+import { createBlockReader, type TripBlock } from './blocks.js';
+import { addUniqueRecord, requireReference, requireServiceTime } from './cells.js';
 
 export interface GtfsTrip {
   id: string;
   route: Route;
   serviceId: string;
-  /** This and the next two are '' when the feed has none. */
+  block: TripBlock;
+  /** Empty when the feed has none. */
   headsign: string;
-  blockId: string;
+  /** Empty when the feed has none. */
   shapeId: string;
   /** The departures that frequencies.txt gives; null when stop_times.txt gives the only one. */
   frequencyStartTimesS: Set<number> | null;
@@ -26,15 +28,17 @@ const FREQUENCY_COLUMNS = { required: ['trip_id', 'start_time', 'end_time', 'hea
 const MAX_DEPARTURES_PER_TRIP = 3000;
 
 export async function readTrips(archive: GtfsArchive, routes: Map<string, Route>) {
+  const readBlock = createBlockReader(routes);
   const trips = new Map<string, GtfsTrip>();
   for await (const row of readCsvRows(archive.requireFile('trips.txt'), TRIP_COLUMNS)) {
-    const id = requireUniqueId(row, 'trip_id', trips);
-    trips.set(id, {
+    const id = requireText(row, 'trip_id');
+    const route = requireReference(row, 'route_id', routes, 'routes.txt');
+    addUniqueRecord(trips, row, 'trip_id', {
       id,
-      route: requireReference(row, 'route_id', routes, 'routes.txt'),
+      route,
       serviceId: requireText(row, 'service_id'),
       headsign: getText(row, 'trip_headsign'),
-      blockId: getText(row, 'block_id'),
+      block: readBlock(row, route),
       shapeId: getText(row, 'shape_id'),
       frequencyStartTimesS: null,
     });

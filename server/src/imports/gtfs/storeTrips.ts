@@ -1,6 +1,6 @@
 import type { Transaction } from '../../database/database.js';
 import { blockServices, trips, type StoredStopTime } from '../../schedule/tables.js';
-import { addToBlockService, getTripBlock, type BlockService } from './blocks.js';
+import { addToBlockService, type BlockService } from './blocks.js';
 import { createBatchInserter, insertInBatches } from './createBatchInserter.js';
 import { createPatternWriter, type Pattern, type PatternWriter } from './createPatternWriter.js';
 import { interpolateTimings } from './interpolateTimings.js';
@@ -34,7 +34,7 @@ export async function storeTrips(
     const row = {
       gtfsTripId: trip.id,
       serviceId: trip.serviceId,
-      blockId: getTripBlock(trip).id,
+      blockId: trip.block.id,
       routeId: trip.route.id,
       headsign: trip.headsign || (stops.at(-1)?.name ?? ''),
       patternId: pattern.id,

@@ -53,7 +53,7 @@ export function getMeasurement(
   column: string,
   { min, max, unit }: NumberRange & { unit: string },
 ): number | undefined {
-  const text = toMatchKey(getCleanText(row, column));
+  const text = toMatchKey(getText(row, column));
   if (text === '') return undefined;
   const value = parseDecimal(text.endsWith(unit) ? text.slice(0, -unit.length).trim() : text);
   if (value >= min && value <= max) return value;

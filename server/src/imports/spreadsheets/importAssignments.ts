@@ -3,10 +3,11 @@ import { normalizeEmployeeId } from '../../auth/credentials.js';
 import type { Transaction } from '../../database/database.js';
 import { listBlocks } from '../../schedule/blockQueries.js';
 import type { Block } from '../../schedule/schemas.js';
+import { getText } from '../csv/cells.js';
 import type { CsvRow } from '../csv/readCsvRows.js';
 import { createCellError } from '../inputError.js';
 import { requireCleanText, toMatchKey } from './cells.js';
-import { requireDate, type DateOrder } from './dates.js';
+import { inferDateOrder, requireDate, type DateOrder } from './dates.js';
 import { EMPLOYEE_ID_ALIASES, listUsersByEmployeeId } from './importDrivers.js';
 import { readSpreadsheet } from './readSpreadsheet.js';
 
@@ -19,8 +20,11 @@ const COLUMNS = {
 export async function importAssignments(
   transaction: Transaction,
   path: string,
-  dateOrder?: DateOrder,
+  givenDateOrder?: DateOrder,
 ) {
+  const dateOrder =
+    givenDateOrder ??
+    inferDateOrder(await readSpreadsheet(path, COLUMNS, (row) => getText(row, 'date')));
   const users = await listUsersByEmployeeId(transaction);
   const blocksByDate = new Map<string, Block[]>();
 

@@ -3,6 +3,7 @@ import { normalizeEmployeeId } from '../../auth/credentials.js';
 import { MAX_DISPLAY_NAME_LENGTH, MAX_EMPLOYEE_ID_LENGTH, users } from '../../auth/tables.js';
 import type { Transaction } from '../../database/database.js';
 import { createAccount } from '../accounts.js';
+import { createValueError } from '../csv/cells.js';
 import { createCellError } from '../inputError.js';
 import { requireCleanText } from './cells.js';
 import { readSpreadsheet } from './readSpreadsheet.js';
@@ -58,6 +59,8 @@ async function readDrivers(path: string, storedUsers: Map<string, typeof users.$
   const drivers = await readSpreadsheet(path, COLUMNS, (row) => {
     const employeeId = requireCleanText(row, 'employee_id', MAX_EMPLOYEE_ID_LENGTH);
     const displayName = requireCleanText(row, 'name', MAX_DISPLAY_NAME_LENGTH);
+    // Keeps a row such as "Total,120" from becoming an account.
+    if (!/\p{L}/u.test(displayName)) throw createValueError(row, 'name', "a person's name");
     const key = normalizeEmployeeId(employeeId);
     assertNoConflict(row, employeeId, displayName);
     if (storedUsers.get(key)?.role === 'dispatcher') {

@@ -1,7 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-
 import { readCsvRows, type CsvColumns, type CsvRow } from '../csv/readCsvRows.js';
 import { InputError } from '../inputError.js';
 

@@ -54,9 +54,7 @@ export async function readVehicles(path: string, storedTypeNames: Map<string, st
 
   const vehicles = await readSpreadsheet(path, COLUMNS, (row): VehicleRow => {
     const fleetNumber = requireCleanText(row, 'fleet_number', MAX_FLEET_NUMBER_LENGTH);
-    const typeName =
-      getCleanText(row, 'type') ||
-      (storedTypeNames.get(toMatchKey(fleetNumber)) ?? STANDARD_BUS.name);
+    const typeName = getTypeName(row, storedTypeNames.get(toMatchKey(fleetNumber)));
     const typeKey = toMatchKey(typeName);
     assertNoConflict(row, fleetNumber, typeKey);
     types.set(typeKey, mergeProperties(types.get(typeKey) ?? { name: typeName }, row));
@@ -65,6 +63,12 @@ export async function readVehicles(path: string, storedTypeNames: Map<string, st
 
   const uniqueVehicles = new Map(vehicles.map((it) => [toMatchKey(it.fleetNumber), it]));
   return { vehicles: [...uniqueVehicles.values()], types: [...types.values()] };
+}
+
+/** Where a sheet has types, a new vehicle needs one: a "Total" row or a footnote is not a bus. */
+function getTypeName(row: CsvRow, storedTypeName: string | undefined): string {
+  if (storedTypeName) return getCleanText(row, 'type') || storedTypeName;
+  return row.columnIndexes.has('type') ? requireCleanText(row, 'type') : STANDARD_BUS.name;
 }
 
 function mergeProperties(type: TypeProperties & { name: string }, row: CsvRow) {
