@@ -1,38 +1,36 @@
 import { ProblemError } from '../http/problem.js';
-import { findFirstPassM, getBearing, getChordBearing, getDistanceM, getPointAt } from './line.js';
-import type { Line, Point } from './line.js';
+import { getChordBearing, getPointAt, getTurnDegrees, type Line, type Point } from './line.js';
+import { simplifyTurns } from './simplifyTurns.js';
 import { isUTurn, type StreetRoute } from './streetRoute.js';
-import { SEARCH_CUTOFF_M } from './valhalla/roadGraph.js';
-import type {
-  DimensionLimit,
-  RoadGraph,
-  RouteQuery,
-  VehicleDimensions,
-  Waypoint,
+import {
+  SEARCH_CUTOFF_M,
+  type DimensionLimit,
+  type RoadGraph,
+  type RouteQuery,
+  type RouteResult,
+  type VehicleDimensions,
+  type Waypoint,
 } from './valhalla/roadGraph.js';
 
-export interface RerouteRequest {
-  from: Waypoint;
-  to: Waypoint;
-  vehicle: VehicleDimensions;
-}
+type RouteRequest = Omit<RouteQuery, 'excludedPoints'>;
+export type RerouteRequest = Omit<RouteRequest, 'radiusM'>;
 
-type SearchResult =
-  | { status: 'found'; route: StreetRoute }
-  | { status: 'limit_exceeded'; limit: DimensionLimit }
-  | { status: 'outside_map' | 'no_route' };
+type SearchResult = RouteResult | { status: 'limit_exceeded'; limit: DimensionLimit };
 
 /** Covers GPS error and a stop's distance from the center line. */
-const SNAP_RADIUS_M = 25;
-const MAX_U_TURN_RETRY_COUNT = 3;
+const REROUTE_SNAP_RADIUS_M = 25;
+/** A vehicle that is off the streets may have to turn onto one, but never back. */
+const MAX_HEADING_DEVIATION_DEGREES = 110;
+const MAX_U_TURN_RETRY_COUNT = 2;
 /** A longer detour than this is worse than the U-turn that it avoids. */
 const MAX_U_TURN_DETOUR_M = 2000;
-/** How far past a U-turn's start the street to exclude is looked up. */
-const U_TURN_EXIT_OFFSET_M = 3;
-/** How far from a waypoint, along the route, the street to check for limits is looked up. */
-const LIMIT_PROBE_OFFSET_M = 1;
-/** The line between a stop's neighbors gives only a rough direction of travel. */
-const STOP_HEADING_TOLERANCE_DEGREES = 80;
+/**
+ * How far past a U-turn's start it is blocked. Blocking the way back also rules out the next gap
+ * in the median, but fails if the destination is on that street; then the turn itself is blocked.
+ */
+const U_TURN_BLOCK_OFFSETS_M = [45, 3];
+/** How far inside each end of a route its street and direction are read. */
+const PROBE_OFFSET_M = 1;
 
 const LIMIT_LABELS: Record<keyof VehicleDimensions, { name: string; unit: string }> = {
   heightM: { name: 'height', unit: 'm' },
@@ -41,76 +39,59 @@ const LIMIT_LABELS: Record<keyof VehicleDimensions, { name: string; unit: string
   weightT: { name: 'weight', unit: 't' },
 };
 
-/** Finds the way back to a trip, without a U-turn if there is a reasonable one. */
-export async function findReroute(
-  graph: RoadGraph,
-  { from, to, vehicle }: RerouteRequest,
-): Promise<StreetRoute> {
-  const query = { waypoints: [from, to], vehicle, radiusM: SNAP_RADIUS_M, excludedPoints: [] };
-  const route = await requireRoute(graph, query, (index) =>
-    index === 0 ? 'The start' : 'The destination',
-  );
-  return (await findRouteWithoutUTurn(graph, query, route)) ?? route;
+/** Finds the way to a stop for a vehicle that has left its trip. */
+export async function findReroute(graph: RoadGraph, request: RerouteRequest): Promise<StreetRoute> {
+  const labels = { from: 'The start', to: 'The destination' };
+  const route = await findRoute(graph, { ...request, radiusM: REROUTE_SNAP_RADIUS_M }, labels);
+  if (opposesHeading(getEnds(route.line).start, request.from)) {
+    throw new ProblemError(422, 'no_route', 'No route starts in the direction of travel.');
+  }
+  return route;
 }
 
-/** Chooses a route for a trip that has no shape. */
-export function findRouteThroughStops(
+/**
+ * Finds a route that the vehicle fits, without a U-turn if there is a reasonable one. Throws a 422
+ * that gives the reason if there is none; `labels` name the two ends in it.
+ */
+export async function findRoute(
   graph: RoadGraph,
-  stops: Point[],
-  vehicle: VehicleDimensions,
+  request: RouteRequest,
+  labels: { from: string; to: string },
 ): Promise<StreetRoute> {
-  const waypoints = stops.map((point, index): Waypoint => {
-    const previous = stops[index - 1] ?? point;
-    const next = stops[index + 1] ?? point;
-    const detourLengthM = getDistanceM(previous, point) + getDistanceM(point, next);
-    const isTurnaround = getDistanceM(previous, next) <= detourLengthM / 2;
-    if (isTurnaround) return { point };
-    return {
-      point,
-      heading: getBearing(previous, next),
-      headingToleranceDegrees: STOP_HEADING_TOLERANCE_DEGREES,
-    };
-  });
-  const query = { waypoints, vehicle, radiusM: SNAP_RADIUS_M, excludedPoints: [] };
-  return requireRoute(graph, query, (index) => `Stop ${index + 1}`);
-}
+  const result = await searchRoute(graph, { ...request, excludedPoints: [] });
+  if (result.status === 'found') {
+    for (const blockOffsetM of U_TURN_BLOCK_OFFSETS_M) {
+      const route = await findRouteWithoutUTurn(graph, request, result.route, blockOffsetM);
+      if (route) return route;
+    }
+    return result.route;
+  }
 
-async function requireRoute(
-  graph: RoadGraph,
-  query: RouteQuery,
-  describeWaypoint: (index: number) => string,
-): Promise<StreetRoute> {
-  const result = await searchRoute(graph, query);
-  switch (result.status) {
-    case 'found':
-      return result.route;
-    case 'limit_exceeded': {
-      const { dimension, maxValue } = result.limit;
-      const { name, unit } = LIMIT_LABELS[dimension];
-      const detail = `The route needs a street with a ${name} limit of ${maxValue} ${unit}, and the vehicle's ${name} is ${query.vehicle[dimension]} ${unit}.`;
-      throw new ProblemError(422, 'no_route', detail);
-    }
-    case 'outside_map': {
-      const index = (await graph.findLimits(query.waypoints)).indexOf(null);
-      if (index === -1) break;
-      const detail = `${describeWaypoint(index)} is more than ${SEARCH_CUTOFF_M} m from every street of the agency's map.`;
-      throw new ProblemError(422, 'outside_map', detail);
-    }
+  if (result.status === 'limit_exceeded') {
+    const { dimension, maxValue } = result.limit;
+    const { name, unit } = LIMIT_LABELS[dimension];
+    const detail = `The route starts or ends on a street with a ${name} limit of ${maxValue} ${unit}, and the vehicle's ${name} is ${request.vehicle[dimension]} ${unit}.`;
+    throw new ProblemError(422, 'no_route', detail);
+  }
+  const [fromLimits, toLimits] = await graph.findLimits([request.from, request.to]);
+  if (!fromLimits || !toLimits) {
+    const detail = `${fromLimits ? labels.to : labels.from} is more than ${SEARCH_CUTOFF_M} m from every street of the agency's map.`;
+    throw new ProblemError(422, 'outside_map', detail);
   }
   throw new ProblemError(
     422,
     'no_route',
-    'No route that this vehicle may use connects the points.',
+    `${labels.to} cannot be reached on streets that this vehicle may use.`,
   );
 }
 
-/** Valhalla enforces no limit on the streets that waypoints snap to, so this checks them. */
+/** Valhalla enforces no limit on a route's first and last street, so this checks them. */
 async function searchRoute(graph: RoadGraph, query: RouteQuery): Promise<SearchResult> {
   const result = await graph.findRoute(query);
   if (result.status !== 'found') return result;
 
-  const probes = createLimitProbes(result.route.line, result.snappedWaypoints);
-  const limit = (await graph.findLimits(probes))
+  const { start, end } = getEnds(result.route.line);
+  const limit = (await graph.findLimits([start, end]))
     .flatMap((limits) => limits ?? [])
     .find(({ dimension, maxValue }) => query.vehicle[dimension] > maxValue);
   if (!limit) return result;
@@ -119,39 +100,46 @@ async function searchRoute(graph: RoadGraph, query: RouteQuery): Promise<SearchR
   return { status: 'limit_exceeded', limit };
 }
 
-/** Points just inside both ends of `line` and on both sides of each intermediate waypoint. */
-function createLimitProbes(line: Line, snappedWaypoints: Point[]): Waypoint[] {
-  const distancesM = [LIMIT_PROBE_OFFSET_M, line.lengthM - LIMIT_PROBE_OFFSET_M];
-  let waypointM = 0;
-  for (const point of snappedWaypoints) {
-    waypointM = findFirstPassM(line, point, waypointM, LIMIT_PROBE_OFFSET_M) ?? waypointM;
-    distancesM.push(waypointM - LIMIT_PROBE_OFFSET_M, waypointM + LIMIT_PROBE_OFFSET_M);
+/** The headings tell an underpass from the street that crosses above it. */
+function getEnds(line: Line): { start: Waypoint; end: Waypoint } {
+  function getWaypointAt(distanceM: number): Waypoint {
+    const heading = getChordBearing(line, distanceM - PROBE_OFFSET_M, distanceM + PROBE_OFFSET_M);
+    return { point: getPointAt(line, distanceM), heading: line.lengthM > 0 ? heading : undefined };
   }
-  return distancesM.map((distanceM) => ({
-    point: getPointAt(line, distanceM),
-    heading: getChordBearing(
-      line,
-      distanceM - LIMIT_PROBE_OFFSET_M,
-      distanceM + LIMIT_PROBE_OFFSET_M,
-    ),
-  }));
+  return {
+    start: getWaypointAt(PROBE_OFFSET_M),
+    end: getWaypointAt(line.lengthM - PROBE_OFFSET_M),
+  };
+}
+
+/** When no route has the requested headings, Valhalla silently ignores them. */
+function opposesHeading(actual: Waypoint, requested: Waypoint): boolean {
+  if (actual.heading === undefined || requested.heading === undefined) return false;
+  return (
+    Math.abs(getTurnDegrees(requested.heading, actual.heading)) > MAX_HEADING_DEVIATION_DEGREES
+  );
 }
 
 /** Valhalla has no option against U-turns, so each one found is blocked and the search repeated. */
 async function findRouteWithoutUTurn(
   graph: RoadGraph,
-  query: RouteQuery,
-  shortestRoute: StreetRoute,
+  request: RouteRequest,
+  fastestRoute: StreetRoute,
+  blockOffsetM: number,
 ): Promise<StreetRoute | null> {
   const excludedPoints: Point[] = [];
-  let route = shortestRoute;
-  for (let uTurn = route.turns.find(isUTurn); uTurn; uTurn = route.turns.find(isUTurn)) {
+  let route = fastestRoute;
+  for (;;) {
+    const uTurn = simplifyTurns(route).find(isUTurn);
+    if (!uTurn) return route;
     if (excludedPoints.length === MAX_U_TURN_RETRY_COUNT) return null;
-    excludedPoints.push(getPointAt(route.line, uTurn.distanceAlongM + U_TURN_EXIT_OFFSET_M));
-    const result = await searchRoute(graph, { ...query, excludedPoints });
+
+    excludedPoints.push(getPointAt(route.line, uTurn.distanceAlongM + blockOffsetM));
+    const result = await searchRoute(graph, { ...request, excludedPoints });
     if (result.status !== 'found') return null;
     route = result.route;
-    if (route.line.lengthM > shortestRoute.line.lengthM + MAX_U_TURN_DETOUR_M) return null;
+    const { start, end } = getEnds(route.line);
+    if (opposesHeading(start, request.from) || opposesHeading(end, request.to)) return null;
+    if (route.line.lengthM > fastestRoute.line.lengthM + MAX_U_TURN_DETOUR_M) return null;
   }
-  return route;
 }

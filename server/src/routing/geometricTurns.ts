@@ -16,15 +16,10 @@ interface Bend {
 }
 
 /** Change of direction from the approach to `fromM` to the departure from `toM`. */
-export function measureTurnDegrees(
-  line: Line,
-  fromM: number,
-  toM: number,
-  windowM = BEARING_WINDOW_M,
-): number {
+export function measureTurnDegrees(line: Line, fromM: number, toM: number): number {
   return getTurnDegrees(
-    getChordBearing(line, fromM - windowM, fromM),
-    getChordBearing(line, toM, toM + windowM),
+    getChordBearing(line, fromM - BEARING_WINDOW_M, fromM),
+    getChordBearing(line, toM, toM + BEARING_WINDOW_M),
   );
 }
 

@@ -1,9 +1,8 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
 import { STANDARD_BUS } from '../imports/defaults.js';
 import { patterns } from '../schedule/tables.js';
-import { isShiftOpen, shifts } from '../shifts/tables.js';
-import { vehicles, vehicleTypes } from '../vehicles/tables.js';
+import { vehicleTypes } from '../vehicles/tables.js';
 import type { Point } from './line.js';
 import type { VehicleDimensions } from './valhalla/roadGraph.js';
 
@@ -22,21 +21,6 @@ export async function findVehicleType(
     .select(dimensionColumns)
     .from(vehicleTypes)
     .where(eq(vehicleTypes.id, typeId));
-  return type ?? null;
-}
-
-export async function findShiftVehicle(
-  transaction: Transaction,
-  driverId: string,
-): Promise<VehicleDimensions | null> {
-  const [type] = await transaction
-    .select(dimensionColumns)
-    .from(shifts)
-    .innerJoin(vehicles, eq(vehicles.id, shifts.vehicleId))
-    .innerJoin(vehicleTypes, eq(vehicleTypes.id, vehicles.typeId))
-    .where(and(eq(shifts.driverId, driverId), isShiftOpen))
-    .orderBy(desc(shifts.receivedAt))
-    .limit(1);
   return type ?? null;
 }
 

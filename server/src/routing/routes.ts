@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { ProblemError, requireFound } from '../http/problem.js';
 import { defineRoute } from '../http/route.js';
 import { findTripPattern } from '../schedule/tripQueries.js';
-import { findShiftVehicle, findVehicleType, getLargestVehicle } from './queries.js';
+import { findOpenShiftVehicleTypeId } from '../shifts/queries.js';
+import { findVehicleType, getLargestVehicle } from './queries.js';
 import { baseMapSchema, directionsSchema, guidanceSchema, routeQuerySchema } from './schemas.js';
 
 export const routingRoutes = [
@@ -33,13 +34,13 @@ export const routingRoutes = [
     query: routeQuerySchema,
     response: directionsSchema,
     async handle({ query, caller, withTransaction, dependencies: { routing } }) {
-      const { vehicleType: typeId, from, to, heading, toHeading } = query;
-      const vehicle = await withTransaction(async (transaction) =>
-        typeId
-          ? requireFound(await findVehicleType(transaction, typeId), `Vehicle type ${typeId}`)
-          : ((await findShiftVehicle(transaction, caller.userId)) ??
-            getLargestVehicle(transaction)),
-      );
+      const { vehicleType, from, to, heading, toHeading } = query;
+      const vehicle = await withTransaction(async (transaction) => {
+        const typeId =
+          vehicleType ?? (await findOpenShiftVehicleTypeId(transaction, caller.userId));
+        if (!typeId) return getLargestVehicle(transaction);
+        return requireFound(await findVehicleType(transaction, typeId), `Vehicle type ${typeId}`);
+      });
       return routing.getDirections(caller.agencyId, {
         from: { point: from, heading },
         to: { point: to, heading: toHeading },
@@ -71,7 +72,8 @@ export const routingRoutes = [
       response
         .vary('Accept-Encoding')
         .set({ ETag: `W/"${map.id}"`, 'Cache-Control': 'private, no-cache' });
-      if (request.fresh) {
+      // Not request.fresh, which is false whenever fetch has added Cache-Control: no-cache.
+      if (request.headers['if-none-match']?.includes(map.id)) {
         response.status(304).end();
         return;
       }

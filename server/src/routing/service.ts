@@ -2,9 +2,11 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { Logger } from 'pino';
 import { ProblemError } from '../http/problem.js';
 import { formatDirections } from './directions.js';
-import { findReroute, findRouteThroughStops, type RerouteRequest } from './findRoute.js';
+import { findReroute, type RerouteRequest } from './findRoute.js';
 import { createGuidanceCache } from './guidance/cache.js';
 import { matchShape } from './guidance/matchShape.js';
+import { removeSpurs } from './guidance/removeSpurs.js';
+import { routeThroughStops } from './guidance/routeThroughStops.js';
 import { followShape, type GuidedRoute } from './guidance/stitchIntervals.js';
 import { createLine, type Point } from './line.js';
 import { findCurrentMap, type StoredMap } from './mapStore.js';
@@ -68,31 +70,26 @@ export async function createRoutingService({
     return formatDirections(route, 'Arrive at the stop');
   }
 
-  /** `vehicle` applies only to a pattern with no shape, for which a route has to be chosen. */
   async function getGuidance(
     agencyId: string,
     pattern: TripPattern,
     vehicle: VehicleDimensions,
   ): Promise<Guidance> {
-    const shape = createLine(pattern.shape);
-    const map = await findMap(agencyId);
-    if (shape.lengthM === 0) return getStopGuidance(requireMap(map), pattern, vehicle);
-    if (!map || !engine) return formatGuidance(followShape(shape));
+    const shape = createLine(removeSpurs(pattern.shape));
+    const hasShape = shape.lengthM > 0;
+    const storedMap = await findMap(agencyId);
+    if (hasShape && (!storedMap || !engine)) return formatGuidance(followShape(shape));
 
-    // Patterns that differ only in their stops share a shape.
-    return guidanceCache.getOrCreate(map, pattern.shape, async () =>
-      formatGuidance(await enqueueJob(guidanceQueue, map, (graph) => matchShape(graph, shape))),
-    );
-  }
-
-  function getStopGuidance(map: StoredMap, pattern: TripPattern, vehicle: VehicleDimensions) {
+    const map = requireMap(storedMap);
     const stops = pattern.stops.map(({ lat, lon }): Point => [lat, lon]);
-    return guidanceCache.getOrCreate(map, { stops, vehicle }, async () => {
-      const route = await enqueueJob(guidanceQueue, map, (graph) =>
-        findRouteThroughStops(graph, stops, vehicle),
-      );
-      return formatGuidance({ ...route, unmatchedLengthM: 0 });
-    });
+    // Patterns that differ only in their stops share the guidance of their shape.
+    const input = hasShape ? { shape: shape.points, vehicle } : { stops, vehicle };
+    return guidanceCache.getOrCreate(map, input, () =>
+      enqueueJob(guidanceQueue, map, async (graph) => {
+        const line = hasShape ? shape : await routeThroughStops(graph, stops, vehicle);
+        return formatGuidance(await matchShape(graph, line, vehicle));
+      }),
+    );
   }
 
   return { findMap, getDirections, getGuidance };

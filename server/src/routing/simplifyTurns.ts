@@ -21,7 +21,7 @@ export function simplifyTurns(route: StreetRoute): Turn[] {
   }
   return turns.filter(
     (turn, index) =>
-      !(turn.isForced && isGentle(turn)) &&
+      !isMereMerge(route, turn) &&
       !isSmallRoundaboutExit(turn, turns[index - 1]) &&
       route.line.lengthM - turn.distanceAlongM >= MIN_FINAL_STEP_LENGTH_M,
   );
@@ -33,6 +33,15 @@ function getSide(turn: Turn): 'left' | 'right' | undefined {
 
 function isGentle({ maneuver }: Turn): boolean {
   return maneuver === 'straight' || maneuver.startsWith('slight') || maneuver.startsWith('keep');
+}
+
+/** Joining a street that runs the same way, with no other to choose, needs no instruction. */
+function isMereMerge({ line }: StreetRoute, turn: Turn): boolean {
+  if (!turn.isForced || !isGentle(turn)) return false;
+  const connectorStartM = Math.max(1, turn.distanceAlongM - MAX_CONNECTOR_LENGTH_M);
+  return (
+    Math.abs(measureTurnDegrees(line, connectorStartM, turn.distanceAlongM)) < MIN_TURN_DEGREES
+  );
 }
 
 function isSmallRoundaboutExit(turn: Turn, previous: Turn | undefined): boolean {

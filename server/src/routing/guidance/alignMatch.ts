@@ -48,7 +48,10 @@ export function alignMatch(
   samples: ShapeSample[],
   snappedPoints: SnappedPoints,
 ): (MatchedInterval | null)[] {
-  const anchors = findAnchors(samples, snappedPoints);
+  const anchors = findAnchors(
+    samples.map((sample) => sample.point),
+    snappedPoints,
+  );
   const intervals: (MatchedInterval | null)[] = samples.slice(1).map(() => null);
 
   let startIndex = -1;
@@ -72,9 +75,10 @@ export function alignMatch(
   return intervals;
 }
 
-function findAnchors(samples: ShapeSample[], snappedPoints: SnappedPoints): (Anchor | null)[] {
+/** Locates each of the `inputPoints` of a match along its route. */
+export function findAnchors(inputPoints: Point[], snappedPoints: SnappedPoints): (Anchor | null)[] {
   const progressM = new Map<StreetRoute, number>();
-  return samples.map((sample, index) => {
+  return inputPoints.map((inputPoint, index) => {
     const snapped = snappedPoints[index];
     if (!snapped) return null;
     const { route, point } = snapped;
@@ -82,7 +86,7 @@ function findAnchors(samples: ShapeSample[], snappedPoints: SnappedPoints): (Anc
     const distanceAlongM = findFirstPassM(route.line, point, fromM, SNAP_TOLERANCE_M);
     if (distanceAlongM === null) return null;
     progressM.set(route, distanceAlongM);
-    return { route, point, distanceAlongM, offsetM: getDistanceM(sample.point, point) };
+    return { route, point, distanceAlongM, offsetM: getDistanceM(inputPoint, point) };
   });
 }
 

@@ -3,7 +3,6 @@ export type DrivingSide = 'right' | 'left';
 /** Valhalla refuses a trace with more points than this. */
 export const MAX_TRACE_POINT_COUNT = 20_000;
 const MAX_ROUTE_DISTANCE_M = 1_000_000;
-const MAX_ROUTE_LOCATION_COUNT = 500;
 
 /** Configuration of `valhalla_build_tiles`. */
 export function createBuilderConfig(graphDirectory: string, drivingSide: DrivingSide) {
@@ -24,7 +23,7 @@ export function createBuilderConfig(graphDirectory: string, drivingSide: Driving
 export function createActorConfig(graphDirectory: string) {
   const costingLimits = {
     max_distance: MAX_ROUTE_DISTANCE_M,
-    max_locations: MAX_ROUTE_LOCATION_COUNT,
+    max_locations: 2,
     max_matrix_distance: 0,
     max_matrix_location_pairs: 0,
   };
@@ -57,7 +56,7 @@ export function createActorConfig(graphDirectory: string) {
       customizable: [],
       default: {
         // A published shape is drawn less accurately than the GPS trace that Valhalla expects.
-        sigma_z: 8,
+        sigma_z: 12,
         gps_accuracy: 5,
         beta: 3,
         max_route_distance_factor: 5,

@@ -14,11 +14,11 @@ export interface Waypoint {
   point: Point;
   /** The required direction of travel, in degrees clockwise from north. */
   heading?: number;
-  headingToleranceDegrees?: number;
 }
 
 export interface RouteQuery {
-  waypoints: Waypoint[];
+  from: Waypoint;
+  to: Waypoint;
   vehicle: VehicleDimensions;
   /** Every street within this distance of a waypoint is a candidate; 0 takes the nearest one. */
   radiusM: number;
@@ -26,9 +26,7 @@ export interface RouteQuery {
   excludedPoints: Point[];
 }
 
-export type RouteResult =
-  | { status: 'found'; route: StreetRoute; snappedWaypoints: Point[] }
-  | { status: 'outside_map' | 'no_route' };
+export type RouteResult = { status: 'found'; route: StreetRoute } | { status: 'no_route' };
 
 export type MatchMode = keyof typeof MATCH_COSTING_OPTIONS;
 
@@ -42,19 +40,17 @@ export interface DimensionLimit {
 
 export interface RoadGraph {
   findRoute(query: RouteQuery): Promise<RouteResult>;
-  matchPoints(points: Point[], mode: MatchMode): Promise<SnappedPoints>;
+  matchPoints(points: Point[], vehicle: VehicleDimensions, mode: MatchMode): Promise<SnappedPoints>;
   /** The limits of the street nearest to each waypoint; null for one that is outside the map. */
   findLimits(waypoints: Waypoint[]): Promise<(DimensionLimit[] | null)[]>;
 }
 
 /** A point farther than this from every street is outside the map. */
 export const SEARCH_CUTOFF_M = 200;
-const DEFAULT_HEADING_TOLERANCE_DEGREES = 45;
+const HEADING_TOLERANCE_DEGREES = 45;
 
-/** Valhalla's codes for "distance exceeds the limit" and "no suitable edges near location". */
-const OUTSIDE_MAP_ERROR_CODES = [154, 171];
-/** Valhalla's codes for unconnected regions and for a failed path search or map match. */
-const NO_PATH_ERROR_CODES = [170, 441, 442, 443, 444];
+/** Valhalla's codes for a point far from every street, unconnected points and a failed search. */
+const NO_ROUTE_ERROR_CODES: unknown[] = [154, 170, 171, 172, 441, 442, 443, 444];
 
 const RESTRICTION_DIMENSIONS: Record<string, keyof VehicleDimensions> = {
   max_height: 'heightM',
@@ -78,7 +74,7 @@ const DIRECTIONS_OPTIONS = {
 };
 
 interface RouteResponse {
-  routes: [OsrmRoute & { legs: [{ via_waypoints: { geometry_index: number }[] }] }];
+  routes: [OsrmRoute];
 }
 
 interface TraceResponse {
@@ -92,17 +88,12 @@ type LocateResponse = {
 
 export function createRoadGraph(actor: Actor): RoadGraph {
   async function findRoute(query: RouteQuery): Promise<RouteResult> {
-    const { heightM, widthM, lengthM, weightT } = query.vehicle;
     try {
       const response = (await actor.route({
         ...DIRECTIONS_OPTIONS,
-        costing_options: {
-          bus: { height: heightM, width: widthM, length: lengthM, weight: weightT },
-        },
-        // Valhalla makes the first and last locations breaks, whatever their type.
-        locations: query.waypoints.map((waypoint) => ({
+        costing_options: { bus: formatVehicle(query.vehicle) },
+        locations: [query.from, query.to].map((waypoint) => ({
           ...formatWaypoint(waypoint),
-          type: 'through',
           radius: query.radiusM,
         })),
         exclude_locations: query.excludedPoints.map((point) => ({
@@ -110,23 +101,22 @@ export function createRoadGraph(actor: Actor): RoadGraph {
           node_snap_tolerance: 0,
         })),
       })) as RouteResponse;
-      const [route] = response.routes;
-      const snappedWaypoints = route.legs[0].via_waypoints.map(({ geometry_index }) =>
-        parseLocation(route.geometry.coordinates[geometry_index]!),
-      );
-      return { status: 'found', route: parseRoute(route), snappedWaypoints };
+      return { status: 'found', route: parseRoute(response.routes[0]) };
     } catch (error) {
-      if (hasErrorCode(error, OUTSIDE_MAP_ERROR_CODES)) return { status: 'outside_map' };
-      if (hasErrorCode(error, NO_PATH_ERROR_CODES)) return { status: 'no_route' };
-      throw error;
+      if (!isNoRouteError(error)) throw error;
+      return { status: 'no_route' };
     }
   }
 
-  async function matchPoints(points: Point[], mode: MatchMode): Promise<SnappedPoints> {
+  async function matchPoints(
+    points: Point[],
+    vehicle: VehicleDimensions,
+    mode: MatchMode,
+  ): Promise<SnappedPoints> {
     try {
       const { matchings, tracepoints } = (await actor.traceRoute({
         ...DIRECTIONS_OPTIONS,
-        costing_options: { bus: MATCH_COSTING_OPTIONS[mode] },
+        costing_options: { bus: { ...formatVehicle(vehicle), ...MATCH_COSTING_OPTIONS[mode] } },
         shape: points.map(([lat, lon]) => ({ lat, lon })),
         shape_match: 'map_snap',
       })) as TraceResponse;
@@ -136,7 +126,7 @@ export function createRoadGraph(actor: Actor): RoadGraph {
         return route ? { route, point: parseLocation(tracepoint.location) } : null;
       });
     } catch (error) {
-      if (!hasErrorCode(error, [...OUTSIDE_MAP_ERROR_CODES, ...NO_PATH_ERROR_CODES])) throw error;
+      if (!isNoRouteError(error)) throw error;
       return points.map(() => null);
     }
   }
@@ -165,16 +155,20 @@ export function createRoadGraph(actor: Actor): RoadGraph {
   return { findRoute, matchPoints, findLimits };
 }
 
-function formatWaypoint({ point: [lat, lon], heading, headingToleranceDegrees }: Waypoint) {
+function formatVehicle({ heightM, widthM, lengthM, weightT }: VehicleDimensions) {
+  return { height: heightM, width: widthM, length: lengthM, weight: weightT };
+}
+
+function formatWaypoint({ point: [lat, lon], heading }: Waypoint) {
   const location = { lat, lon, search_cutoff: SEARCH_CUTOFF_M };
   if (heading === undefined) return location;
   return {
     ...location,
     heading: Math.round(heading) % 360,
-    heading_tolerance: headingToleranceDegrees ?? DEFAULT_HEADING_TOLERANCE_DEGREES,
+    heading_tolerance: HEADING_TOLERANCE_DEGREES,
   };
 }
 
-function hasErrorCode(error: unknown, codes: number[]): boolean {
-  return error instanceof Error && 'code' in error && codes.some((code) => code === error.code);
+function isNoRouteError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && NO_ROUTE_ERROR_CODES.includes(error.code);
 }
