@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { PressTarget } from '@/components/PressTarget';
-import { RADII, SPACING, TARGET_SIZES } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 
@@ -32,7 +32,12 @@ export function PhotoThumbnail({ fileName, label, onRemove, style }: PhotoThumbn
         <Image source={uri} contentFit="cover" style={styles.fill} />
       </PressTarget>
       {onRemove && (
-        <PressTarget aria-label={`Remove ${label}`} onPress={onRemove} style={styles.remove}>
+        <PressTarget
+          aria-label={`Remove ${label}`}
+          onPress={onRemove}
+          hitSlop={SPACING.xs}
+          style={styles.remove}
+        >
           <View style={[styles.removeCircle, { backgroundColor: colors.background }]}>
             <Icon name="close" size={16} />
           </View>
@@ -45,13 +50,11 @@ export function PhotoThumbnail({ fileName, label, onRemove, style }: PhotoThumbn
 const styles = StyleSheet.create({
   frame: { aspectRatio: 1, borderRadius: RADII.card, overflow: 'hidden' },
   fill: { flex: 1 },
+  // Small on purpose: a full-size target would cover the center, where a tap opens the photo.
   remove: {
     position: 'absolute',
     top: 0,
     right: 0,
-    width: TARGET_SIZES.minimum,
-    height: TARGET_SIZES.minimum,
-    alignItems: 'flex-end',
     padding: SPACING.xs,
   },
   removeCircle: { padding: SPACING.xs, borderRadius: RADII.card },

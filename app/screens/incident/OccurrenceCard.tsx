@@ -12,9 +12,9 @@ import { formatDay, formatTime } from '@/utils/time';
 
 import { TimeSheet } from './TimeSheet';
 
-function describeLocation({ nearStopName, lat, lon }: IncidentDraft): string {
+function describeLocation({ nearStopName, lat }: IncidentDraft): string {
   if (nearStopName) return `Near ${nearStopName}`;
-  return lat === null || lon === null ? 'No GPS position' : `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
+  return lat === null ? 'No GPS position' : 'Bus position';
 }
 
 interface OccurrenceCardProps {

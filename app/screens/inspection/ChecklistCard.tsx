@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { OptionRow, type Option } from '@/components/OptionRow';
 import { StatusChip } from '@/components/StatusChip';
 import { SPACING } from '@/constants/theme';
+import { useAppTheme } from '@/context/theme';
 import type { InspectionAnswer } from '@/database/documents';
 
 import { FailureDetails, type FailureDetailsProps } from './FailureDetails';
@@ -19,6 +20,7 @@ const RESULT_OPTIONS: Option<InspectionAnswer['result']>[] = [
 export function ChecklistCard(props: FailureDetailsProps) {
   const { item, control } = props;
   const { field } = useController({ control, name: `answers.${item.id}.result` });
+  const criticalLabel = useAppTheme().textScale > 1 ? 'Critical' : 'Safety critical';
   const hasFailed = field.value === 'fail';
   return (
     <Card borderColor={hasFailed ? 'error' : 'border'} style={styles.card}>
@@ -26,7 +28,7 @@ export function ChecklistCard(props: FailureDetailsProps) {
         <AppText variant="subtitle" style={styles.label}>
           {item.label}
         </AppText>
-        {item.critical && <StatusChip label="Safety critical" icon="shield-alert-outline" />}
+        {item.critical && <StatusChip label={criticalLabel} icon="shield-alert-outline" />}
       </View>
       <OptionRow
         label={item.label}
@@ -41,12 +43,6 @@ export function ChecklistCard(props: FailureDetailsProps) {
 
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.md, gap: 10 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-  },
-  label: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  label: { flex: 1 },
 });

@@ -15,11 +15,14 @@ import { MAX_MESSAGE_LENGTH } from '@/services/messages/messages';
 
 const CANNED_REPLIES = ['Running late', 'Detour', 'Mechanical issue'];
 const COUNTER_MIN_LENGTH = 400;
+/** A low estimate of the characters on a line, so that the field grows early rather than late. */
+const LINE_LENGTH = 22;
+const MAX_LINE_COUNT = 4;
 const DOUBLE_TAP_MS = 800;
 
 export function MessageComposer() {
   const { messages } = useDriverServices();
-  const { colors } = useAppTheme();
+  const { colors, textScale } = useAppTheme();
   const isTypingLocked = useTypingLock();
   const draftText = useStore(messages.store, (state) => state.draftText);
   const lastReplyRef = useRef({ reply: '', timeStamp: 0 });
@@ -45,7 +48,11 @@ export function MessageComposer() {
           <PressTarget
             key={reply}
             onPress={({ timeStamp }) => sendReply(reply, timeStamp)}
-            style={[styles.reply, { borderColor: colors.primary }]}
+            style={[
+              styles.reply,
+              textScale > 1 && styles.equalReply,
+              { borderColor: colors.primary },
+            ]}
           >
             <AppText variant="label" align="center" maxScale={TEXT_SCALES.large}>
               {reply}
@@ -61,12 +68,12 @@ export function MessageComposer() {
             label="Message dispatch"
             isLabelInline
             multiline
+            numberOfLines={Math.min(MAX_LINE_COUNT, 1 + Math.floor(draftText.length / LINE_LENGTH))}
             value={draftText}
             onChangeText={messages.setDraftText}
             maxLength={MAX_MESSAGE_LENGTH}
             hintText={isCounterShown ? `${draftText.length} / ${MAX_MESSAGE_LENGTH}` : undefined}
             style={styles.field}
-            inputStyle={styles.input}
             contentStyle={styles.inputContent}
           />
           <IconButton
@@ -87,14 +94,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   reply: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: 52,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderWidth: 1.5,
     borderRadius: RADII.card,
   },
+  equalReply: { flexBasis: 0, paddingHorizontal: SPACING.xs },
   field: { flex: 1 },
-  input: { maxHeight: 120 },
   inputContent: { paddingTop: SPACING.gutter, paddingBottom: SPACING.gutter },
 });

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { Fragment, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { SPACING } from '@/constants/theme';
 import { useAgency, useDriverServices } from '@/context/services';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { formatDay } from '@/utils/time';
 
 import { MessageBubble } from './MessageBubble';
@@ -18,6 +19,7 @@ export function MessagesScreen() {
   const { timezone } = useAgency();
   const navigation = useNavigation();
   const isTab = useRoute().name === 'Messages';
+  const { isShort } = useWindowLayout();
   const isFocused = useIsFocused();
   const thread = useStore(messages.store, (state) => state.thread);
   const unreadCount = useStore(messages.store, (state) => state.unreadCount);
@@ -34,7 +36,8 @@ export function MessagesScreen() {
       title="Dispatch"
       onBack={isTab ? undefined : navigation.goBack}
       isScrollable={false}
-      footer={<MessageComposer />}
+      contentStyle={isShort && styles.sideBySide}
+      footer={!isShort && <MessageComposer />}
     >
       <ScrollView
         ref={scrollRef}
@@ -61,11 +64,18 @@ export function MessagesScreen() {
           </Fragment>
         ))}
       </ScrollView>
+      {isShort && (
+        <View style={styles.sideComposer}>
+          <MessageComposer />
+        </View>
+      )}
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   thread: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.md, padding: SPACING.gutter },
+  sideBySide: { maxWidth: '100%', flexDirection: 'row' },
+  sideComposer: { width: 380, justifyContent: 'flex-end', gap: SPACING.sm, padding: SPACING.md },
   empty: { justifyContent: 'center' },
 });
