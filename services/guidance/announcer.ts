@@ -66,7 +66,7 @@ export function createAnnouncer({ speech, getUnits, isVoiceEnabled }: VoiceDepen
     const nextCue = CUES[cueIndex + 1];
     if (nextCue) {
       const isTooLate = getSecondsToCue(nextCue, progress, fix) < MIN_CUE_INTERVAL_S;
-      if (isTooLate || isSpeaking(nowMs) || step.maneuver === 'roundabout_exit') return;
+      if (isTooLate || isSpeaking(nowMs) || !hasAdvanceCue(step, cueIndex)) return;
       sayPhrase(formatAdvancePhrase(progress, getUnits()), nowMs, 'enqueue');
     } else {
       const mode = isSpeaking(nowMs) && utterance.isManeuver ? 'enqueue' : 'interrupt';
@@ -95,6 +95,12 @@ export function createAnnouncer({ speech, getUnits, isVoiceEnabled }: VoiceDepen
     /** Lets the cues of `steps` be said again, for a vehicle that drives them a second time. */
     forgetSteps: (steps: Step[]) => steps.forEach((step) => saidCueIndexes.delete(step)),
   };
+}
+
+/** The roundabout's own cues have named its exit, and the next-stop phrase has named the stop. */
+function hasAdvanceCue({ maneuver }: Step, cueIndex: number): boolean {
+  if (maneuver === 'arrive') return CUES[cueIndex] === APPROACH_CUE;
+  return maneuver !== 'roundabout_exit';
 }
 
 function estimateDurationMs(text: string): number {

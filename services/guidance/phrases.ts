@@ -13,7 +13,7 @@ function formatQuantity(value: number, unit: string): string {
 
 export function formatSpokenDistance(distanceM: number, units: Units): string {
   if (units === 'metric') {
-    const roundedM = Math.max(50, roundToStep(distanceM, distanceM < 300 ? 50 : 100));
+    const roundedM = Math.max(50, roundToStep(distanceM, distanceM < 500 ? 50 : 100));
     return roundedM < 1000
       ? formatQuantity(roundedM, 'meter')
       : formatQuantity(roundToStep(distanceM / 1000, 0.5), 'kilometer');

@@ -6,6 +6,7 @@ import {
   clampValue,
   getBearingAt,
   getTurnDegrees,
+  interpolateValue,
   type Path,
   type Projection,
 } from '@/utils/geometry';
@@ -16,7 +17,7 @@ import { getHeading, type Motion } from './motion';
 export const LEAVE_COST = 3;
 export const REJOIN_COST = 2;
 /** Charged for stopping while detached: a vehicle that stops on the shape is serving it. */
-export const DETACHED_STOP_COST = 1.5;
+export const DETACHED_STOP_COST = 2.4;
 /** Charged to every hypothesis but the best, so that noise cannot flip two that fit equally. */
 export const RIVAL_COST = 0.05;
 
@@ -31,6 +32,8 @@ const HEADING_DEGREES_PER_COST_UNIT = 40;
 const MAX_HEADING_COST = 2;
 /** Near a corner, position noise projects a fix onto the wrong leg. */
 const CORNER_WINDOW_M = 15;
+/** Below 1, so that the leg that the vehicle is really on stays the cheaper one. */
+const CORNER_LENIENCY = 0.75;
 const JUMP_SCALE_M = 30;
 const FORWARD_JUMP_COST = 3;
 const BACKWARD_JUMP_COST = 4;
@@ -57,7 +60,7 @@ export function getHeadingCost(path: Path, projection: Projection, fix: Fix): nu
   const heading = getHeading(fix);
   if (heading === null) return null;
   const cost = getAngleCost(getTurnDegrees(heading, projection.bearing));
-  if (cost === 0) return 0;
+  if (cost === 0 || projection.offsetM > fix.accuracyM + CORNER_WINDOW_M) return cost;
 
   const bearingBefore = getBearingAt(path, projection.distanceAlongM - CORNER_WINDOW_M);
   const bearingAfter = getBearingAt(path, projection.distanceAlongM + CORNER_WINDOW_M);
@@ -65,7 +68,7 @@ export function getHeadingCost(path: Path, projection: Projection, fix: Fix): nu
     getAngleCost(getTurnDegrees(heading, bearingBefore)),
     getAngleCost(getTurnDegrees(heading, bearingAfter)),
   );
-  return Math.min(cost, (cost + 3 * cornerCost) / 4);
+  return Math.min(cost, interpolateValue(cost, cornerCost, CORNER_LENIENCY));
 }
 
 /** Replaces the heading cost: `advanceM / chordM` is the cosine of the angle to the shape. */

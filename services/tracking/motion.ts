@@ -1,4 +1,4 @@
-import { getDistanceM, toLatLon } from '@/utils/geometry';
+import { getDistanceM, toLatLon, type LatLon } from '@/utils/geometry';
 
 import type { Fix } from './fix';
 
@@ -25,7 +25,8 @@ export function getHeading(fix: Fix): number | null {
   return (fix.speedMps ?? 0) >= MIN_HEADING_SPEED_MPS ? fix.bearing : null;
 }
 
-export function measureMotion(previousFix: Fix, fix: Fix): Motion {
+/** `standingPoint` is where matching was suspended, if the vehicle was standing at `previousFix`. */
+export function measureMotion(previousFix: Fix, fix: Fix, standingPoint: LatLon | null): Motion {
   const elapsedS = (fix.timestampMs - previousFix.timestampMs) / 1000;
   const chordM = getDistanceM(toLatLon(previousFix), toLatLon(fix));
   const odometerM =
@@ -34,7 +35,8 @@ export function measureMotion(previousFix: Fix, fix: Fix): Motion {
       : null;
   // Android reports an unknown speed as 0, so a zero odometer does not rule out movement.
   const travelM = odometerM || Math.max(0, chordM - fix.accuracyM / 2);
-  const maxTravelM = Math.max(chordM, odometerM ?? UNOBSERVED_SPEED_MPS * elapsedS);
+  const driftM = standingPoint ? getDistanceM(standingPoint, toLatLon(fix)) : 0;
+  const maxTravelM = Math.max(chordM, driftM, odometerM ?? UNOBSERVED_SPEED_MPS * elapsedS);
   const hasJustStopped = fix.speedMps === 0 && (previousFix.speedMps ?? 0) > 0;
   return { elapsedS, chordM, odometerM, travelM, maxTravelM, hasJustStopped };
 }

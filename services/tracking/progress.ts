@@ -32,7 +32,7 @@ export function advanceProgress(
   fix: Fix,
 ): TrackerState {
   const candidates = findCandidates(route.path, fix);
-  const motion = previousFix && measureMotion(previousFix, fix);
+  const motion = previousFix && measureMotion(previousFix, fix, state.standingPoint);
   const position =
     motion && isStillStanding(state, fix)
       ? state
@@ -69,13 +69,16 @@ function matchPosition(
     motion && best.offsetM !== null && isSameTrack(best, state.hypotheses[0])
       ? clampValue(smoothDistance(state.distanceAlongM, best, motion, fix), 0, route.path.lengthM)
       : best.distanceAlongM;
-  return { distanceAlongM, hypotheses, standingPoint: fix.speedMps === 0 ? toLatLon(fix) : null };
+  // Android reports an unknown speed as 0, so the position must agree that the vehicle stands.
+  const isStanding =
+    fix.speedMps === 0 && (!motion || motion.hasJustStopped || motion.chordM < fix.accuracyM / 3);
+  return { distanceAlongM, hypotheses, standingPoint: isStanding ? toLatLon(fix) : null };
 }
 
 /** Blends dead reckoning with the match, and stays within the fix's accuracy of the match. */
 function smoothDistance(previousM: number, best: Hypothesis, motion: Motion, fix: Fix): number {
   const matchedM = best.distanceAlongM;
-  if (motion.odometerM === null) return matchedM;
+  if (!motion.odometerM) return matchedM;
   const gain = Math.min(1, SMOOTHING_GAIN_PER_S * motion.elapsedS);
   const blendedM = interpolateValue(previousM + motion.odometerM, matchedM, gain);
   return clampValue(blendedM, matchedM - fix.accuracyM, matchedM + fix.accuracyM);

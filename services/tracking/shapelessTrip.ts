@@ -7,6 +7,7 @@ import {
   findArrivalTimeMs,
   findDepartureTimeMs,
   getStopDistanceM,
+  isLeavingStop,
   type FixPair,
 } from './stopProximity';
 
@@ -42,13 +43,12 @@ function detectArrival(route: PreparedRoute, state: TrackerState, fixes: FixPair
   return state;
 }
 
-/** A later stop may be arrived only while the vehicle is not heading for the next one. */
+/** A later stop may be arrived only while the vehicle drives away from the next one. */
 function getSkippableCount(route: PreparedRoute, state: TrackerState, fixes: FixPair): number {
   const nextStop = route.stops[state.nextStopIndex];
   if (!nextStop) return 0;
-  const distanceM = getStopDistanceM(nextStop, fixes.fix);
-  const isApproaching = distanceM < getStopDistanceM(nextStop, fixes.previousFix);
-  if (isApproaching || distanceM < MIN_MISSED_STOP_DISTANCE_M) return 0;
+  const isNear = getStopDistanceM(nextStop, fixes.fix) < MIN_MISSED_STOP_DISTANCE_M;
+  if (isNear || !isLeavingStop(nextStop, fixes)) return 0;
   return countArrivals(state.stopVisits) === 0 ? Infinity : MAX_SKIPPED_STOP_COUNT;
 }
 

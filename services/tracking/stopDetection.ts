@@ -33,7 +33,8 @@ export function detectStopsAlongShape(
 
   function findArrivalMs(stop: PreparedStop): number | null {
     if (isOffShape(stop) || !isOnStreet) return findArrivalTimeMs(stop, fixes);
-    if (start.distanceAlongM > stop.distanceAlongM + ARRIVAL_RADIUS_M) return null;
+    if (start.distanceAlongM > stop.distanceAlongM + ARRIVAL_RADIUS_M + fix.accuracyM / 2)
+      return null;
     return getCrossingTimeMs(stop.arrivalM);
   }
 

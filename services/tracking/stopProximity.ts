@@ -23,14 +23,19 @@ export function findArrivalTimeMs(stop: RouteStop, { previousFix, fix }: FixPair
 }
 
 /** Returns when the vehicle left the departure radius, or null if it has not. */
-export function findDepartureTimeMs(stop: RouteStop, { previousFix, fix }: FixPair): number | null {
-  const distanceM = getStopDistanceM(stop, fix);
-  if (distanceM <= DEPARTURE_RADIUS_M) return null;
+export function findDepartureTimeMs(stop: RouteStop, fixes: FixPair): number | null {
+  const { previousFix, fix } = fixes;
+  if (getStopDistanceM(stop, fix) <= DEPARTURE_RADIUS_M) return null;
   const to = toLatLon(previousFix);
   const ratio = findCircleEntry(toLatLon(fix), to, toLatLon(stop), DEPARTURE_RADIUS_M);
   if (ratio !== null) return interpolateValue(fix.timestampMs, previousFix.timestampMs, ratio);
 
   // A tapped arrival can precede the stop: the vehicle departs only once it drives away from it.
-  const isReceding = distanceM - getStopDistanceM(stop, previousFix) > fix.accuracyM / 2;
-  return isReceding || previousFix === fix ? previousFix.timestampMs : null;
+  return isLeavingStop(stop, fixes) ? previousFix.timestampMs : null;
+}
+
+/** True if the distance to `stop` grew by more than noise, or a discontinuity hides whether it did. */
+export function isLeavingStop(stop: RouteStop, { previousFix, fix }: FixPair): boolean {
+  const gainM = getStopDistanceM(stop, fix) - getStopDistanceM(stop, previousFix);
+  return previousFix === fix || gainM > fix.accuracyM / 2;
 }

@@ -1,4 +1,4 @@
-/** The two cases in which the tracker withdraws what it has recorded. */
+/** The cases in which the tracker withdraws what it has recorded. */
 import type { Fix } from './fix';
 import type { PreparedRoute } from './route';
 import {
@@ -15,6 +15,7 @@ import { ARRIVAL_RADIUS_M, DEPARTURE_RADIUS_M } from './stopZone';
 
 /** With more arrivals after them, skipped stops were really skipped and the record stands. */
 const MAX_WITHDRAWN_ARRIVAL_COUNT = 2;
+const MAX_TRIP_DURATION_MS = 24 * 60 * 60_000;
 
 /** Restarts the trip if the vehicle returns to the first stop before its scheduled departure. */
 export function applyLayoverRule(
@@ -80,6 +81,26 @@ export function reopenSkippedStops(
   if (countArrivals(state.stopVisits.slice(firstIndex)) > MAX_WITHDRAWN_ARRIVAL_COUNT) return state;
   const stopVisits = state.stopVisits.map((visit, index) =>
     index < firstIndex ? visit : clearVisit(visit),
+  );
+  return replaceStopVisits(state, stopVisits);
+}
+
+/** Replaces the stop times taken from a first fix that `fix` has shown to be misdated. */
+export function correctMisdatedVisits(state: TrackerState, fix: Fix): TrackerState {
+  if (!state.lastFix || state.priorFixAtMs !== null) return state;
+  const misdatedMs = Math.round(state.lastFix.timestampMs);
+  const elapsedMs = fix.timestampMs - state.lastFix.timestampMs;
+  if (elapsedMs >= 0 && elapsedMs <= MAX_TRIP_DURATION_MS) return state;
+
+  const correctTime = (timeMs: number | null) =>
+    timeMs === misdatedMs ? Math.round(fix.timestampMs) : timeMs;
+  const stopVisits = state.stopVisits.map((visit) =>
+    visit.arrivedAtMs === misdatedMs || visit.departedAtMs === misdatedMs
+      ? {
+          arrivedAtMs: correctTime(visit.arrivedAtMs),
+          departedAtMs: correctTime(visit.departedAtMs),
+        }
+      : visit,
   );
   return replaceStopVisits(state, stopVisits);
 }

@@ -7,7 +7,7 @@ import type { PreparedRoute } from './route';
 import { advanceShapelessTrip } from './shapelessTrip';
 import type { TrackerState } from './state';
 import { detectStopOffShape, detectStopsAlongShape } from './stopDetection';
-import { applyLayoverRule, reopenSkippedStops } from './stopReopening';
+import { applyLayoverRule, correctMisdatedVisits, reopenSkippedStops } from './stopReopening';
 
 /** Pure. Returns `state` itself for a duplicate, stale or inaccurate fix. */
 export function advanceTracker(
@@ -23,9 +23,10 @@ export function advanceTracker(
 
   const { previousFix } = verdict;
   const fixes = { previousFix: previousFix ?? fix, fix };
+  const corrected = correctMisdatedVisits(state, fix);
   const advanced = route.hasShape
-    ? advanceAlongShape(route, state, previousFix, fix)
-    : advanceShapelessTrip(route, state, fixes);
+    ? advanceAlongShape(route, corrected, previousFix, fix)
+    : advanceShapelessTrip(route, corrected, fixes);
   const next = {
     ...applyLayoverRule(route, advanced, fixes),
     lastFix: fix,
