@@ -29,6 +29,8 @@ export default defineConfig({
     viewport: { width, height },
     // Not the demo agency's zone, so that a time shown in the device's zone fails a test.
     timezoneId: 'Asia/Kolkata',
+    // Without a GPU, an animated map takes a whole core for each page.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

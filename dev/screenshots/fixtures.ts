@@ -8,7 +8,7 @@ interface CaptureOptions {
   isMainScreen?: boolean;
   /** Runs before each image, to enter a state that ends by itself, such as an undo bar. */
   prepareState?(): Promise<unknown>;
-  /** The time that animations and the map get before each image. */
+  /** The time that animations get before each image. */
   settleMs?: number;
 }
 
@@ -47,6 +47,7 @@ export const scene = test.extend<{
         await applyVariant(variant);
         await options.prepareState?.();
         await page.waitForTimeout(options.settleMs ?? DEFAULT_SETTLE_MS);
+        await page.locator('[data-map-loading]').waitFor({ state: 'hidden' });
         const fileName = `${name}.${variant.modelName}.${variant.theme}.png`;
         await page.screenshot({ path: path.join(process.env.SCREENSHOT_DIRECTORY!, fileName) });
       }

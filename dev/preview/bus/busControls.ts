@@ -28,6 +28,12 @@ export function createBusControls(options: BusControlsOptions) {
   const getDistanceAlongM = (bus: Bus) =>
     getRoute().stops[bus.lastStopIndex]!.distanceAlongM + bus.distanceFromStopM;
 
+  function getBus(): Bus {
+    // This moves the bus to the first stop if a trip has started since the last fix.
+    simulator.requireLine();
+    return store.getState().bus;
+  }
+
   function getStop(stopIndex: number) {
     const { stops } = getRoute();
     const stop = stops[stopIndex];
@@ -45,11 +51,13 @@ export function createBusControls(options: BusControlsOptions) {
     await idleForSeconds(SETTLE_AT_STOP_S);
   }
 
-  async function startExcursion(planExcursion: typeof planDetour) {
-    const route = getRoute();
-    if (store.getState().bus.excursion) throw new Error('The bus is already leaving the route.');
-    const excursion = await planExcursion(route, store.getState().bus, findStreets);
-    store.setState(({ bus }) => ({ bus: { ...bus, excursion } }));
+  function startExcursion(planExcursion: typeof planDetour) {
+    return simulator.runExclusive(async () => {
+      const route = getRoute();
+      const bus = getBus();
+      if (bus.excursion) throw new Error('The bus is already leaving the route.');
+      store.setState({ bus: { ...bus, excursion: await planExcursion(route, bus, findStreets) } });
+    });
   }
 
   return {
@@ -65,8 +73,7 @@ export function createBusControls(options: BusControlsOptions) {
 
     /** Advances the clock to `offsetMs` after the scheduled departure from the bus's stop. */
     skipToDeparture(offsetMs = 0) {
-      getRoute();
-      const { departureMs = 0 } = getStop(store.getState().bus.lastStopIndex);
+      const { departureMs = 0 } = getStop(getBus().lastStopIndex);
       advanceClockTo(store, departureMs + offsetMs);
     },
 
@@ -77,8 +84,7 @@ export function createBusControls(options: BusControlsOptions) {
 
     /** Drives on along the line, and stops within one second's travel past `distanceM`. */
     driveDistance(distanceM: number) {
-      getRoute();
-      const targetM = getDistanceAlongM(store.getState().bus) + distanceM;
+      const targetM = getDistanceAlongM(getBus()) + distanceM;
       return simulator.fastForward((bus) => getDistanceAlongM(bus) >= targetM);
     },
 
@@ -100,10 +106,10 @@ export function createBusControls(options: BusControlsOptions) {
       );
     },
 
-    /** Reaches a stop with no fixes on the way, so the app never sees the stops between. */
+    /** Reaches a stop with no fixes on the way, as after a long loss of signal. */
     async jumpToStop(stopIndex: number) {
       const { distanceAlongM } = getStop(stopIndex);
-      const jumpDistanceM = Math.abs(distanceAlongM - getDistanceAlongM(store.getState().bus));
+      const jumpDistanceM = Math.abs(distanceAlongM - getDistanceAlongM(getBus()));
       const bus = createParkedBus(Math.max(0, stopIndex - 1));
       if (stopIndex > 0) {
         bus.distanceFromStopM = Math.max(0, getLeg(getRoute(), bus).lengthM - JUMP_APPROACH_M);

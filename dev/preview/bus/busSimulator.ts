@@ -37,6 +37,8 @@ interface BusSimulatorOptions {
   deliverFixes: FixHandler;
 }
 
+type StopCondition = (bus: Bus, elapsedS: number) => boolean;
+
 const FIX_INTERVAL_MS = 1000;
 const GOOD_ACCURACY_M = 5;
 const WEAK_ACCURACY_M = 80;
@@ -124,39 +126,44 @@ export function createBusSimulator(options: BusSimulatorOptions) {
     }
   }
 
+  async function simulateUntil(isDone: StopCondition, isMoving: boolean, batchSize: number) {
+    const line = requireLine();
+    let elapsedS = 0;
+
+    function shouldContinue(): boolean {
+      const { bus } = store.getState();
+      if (elapsedS > MAX_FAST_FORWARD_S) {
+        throw new Error(`The bus did not reach its target in ${MAX_FAST_FORWARD_S} s.`);
+      }
+      return !isDone(bus, elapsedS) && !(isMoving && isAtLastStop(line.route, bus));
+    }
+
+    while (shouldContinue()) {
+      const fixes: Fix[] = [];
+      for (let index = 0; index < batchSize && shouldContinue(); index++, elapsedS++) {
+        fixes.push(...simulateSecond(line, isMoving));
+      }
+      store.setState({ isFastForwarding: shouldContinue() });
+      await deliverFixes(fixes);
+      // Lets the app's timers and responses run between batches.
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  }
+
   return {
     start: () => void runLiveLoop(),
     getLine,
     requireLine,
+    /** Keeps the bus where it is until `work` settles. */
+    runExclusive: (work: () => Promise<void>) => mutex.runExclusive(work),
 
     /**
      * Simulates seconds as fast as the app accepts them, in batches of `batchSize` fixes, until
      * `isDone`. It also returns when the moving bus has reached its last stop.
      */
-    fastForward(
-      isDone: (bus: Bus, elapsedS: number) => boolean,
-      { isMoving = true, batchSize = 10 } = {},
-    ): Promise<void> {
-      return mutex.runExclusive(async () => {
-        const line = requireLine();
-        let elapsedS = 0;
-        function shouldContinue(): boolean {
-          const { bus } = store.getState();
-          if (elapsedS > MAX_FAST_FORWARD_S) {
-            throw new Error(`The bus did not reach its target in ${MAX_FAST_FORWARD_S} s.`);
-          }
-          return !isDone(bus, elapsedS) && !(isMoving && isAtLastStop(line.route, bus));
-        }
-        while (shouldContinue()) {
-          const fixes: Fix[] = [];
-          for (let index = 0; index < batchSize && shouldContinue(); index++, elapsedS++) {
-            fixes.push(...simulateSecond(line, isMoving));
-          }
-          await deliverFixes(fixes);
-          // Lets the app's timers and responses run between batches.
-          await new Promise((resolve) => setTimeout(resolve));
-        }
-      });
-    },
+    fastForward: (isDone: StopCondition, { isMoving = true, batchSize = 20 } = {}) =>
+      mutex
+        .runExclusive(() => simulateUntil(isDone, isMoving, batchSize))
+        .finally(() => store.setState({ isFastForwarding: false })),
   };
 }

@@ -6,6 +6,7 @@ import {
   offsetPoint,
   getPointAt,
   slicePath,
+  toLatLon,
   type LatLon,
 } from '@/utils/geometry';
 
@@ -20,12 +21,12 @@ export type FindStreets = (query: {
 }) => Promise<LatLon[] | null>;
 
 const SCAN_STEP_M = 10;
-/** Leaves the bus time to arrive at the branch point after the routing requests. */
 const MIN_BRANCH_DISTANCE_M = 30;
 const REJOIN_BEFORE_STOP_M = 50;
+const BYPASS_CLEARANCE_M = 60;
 /** Past the app's 100 m off-route threshold, with a margin. */
 const OFF_ROUTE_DISTANCE_M = 140;
-const WAYPOINT_DISTANCES_M = [250, 400];
+const WAYPOINT_DISTANCES_M = [250, 450];
 
 export function getPointToward(origin: LatLon, bearing: number, distanceM: number): LatLon {
   const radians = (bearing * Math.PI) / 180;
@@ -82,8 +83,15 @@ async function buildExcursion(
     return inbound && [...outbound, ...inbound];
   }
 
-  let offRoutePoints: LatLon[] | null = null;
-  for (const waypoint of waypoints) offRoutePoints ??= await findStreetsVia(waypoint);
+  const bypassedStops = stops.slice(fromStopIndex + 1, toStopIndex).map(toLatLon);
+  const isClearOfBypassedStops = (points: LatLon[]) =>
+    bypassedStops.every(
+      (stop) => findProjections(createPath(points), stop, BYPASS_CLEARANCE_M).length === 0,
+    );
+  const candidates = (await Promise.all(waypoints.map(findStreetsVia))).filter(
+    (points) => points !== null,
+  );
+  const offRoutePoints = candidates.find(isClearOfBypassedStops) ?? candidates[0];
 
   const points = [
     ...slicePath(path, stops[fromStopIndex]!.distanceAlongM, branchM),
@@ -119,7 +127,12 @@ export function planDetour(route: PreparedRoute, bus: Bus, findStreets: FindStre
   const branchM = getEarliestBranchM(route, bus);
   return buildExcursion(
     route,
-    { branchM, waypointAngles: [50, -50, 90, -90], bypassedStopCount: 1, followsGuidance: false },
+    {
+      branchM,
+      waypointAngles: [50, -50, 90, -90, 20, -20],
+      bypassedStopCount: 1,
+      followsGuidance: false,
+    },
     findStreets,
   );
 }

@@ -32,6 +32,7 @@ export interface DeviceState {
   /** How far the simulated clock is ahead of the real one. */
   clockOffsetMs: number;
   playback: Playback;
+  isFastForwarding: boolean;
   speedFactor: number;
   lineId: string | null;
   bus: Bus;
@@ -53,6 +54,7 @@ const INITIAL_STATE: DeviceState = {
   isLocationUpdating: false,
   clockOffsetMs: 0,
   playback: 'paused',
+  isFastForwarding: false,
   speedFactor: 1,
   lineId: null,
   bus: createParkedBus(0),

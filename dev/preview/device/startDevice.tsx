@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { registerApp } from '@/app/registerApp';
@@ -34,6 +34,7 @@ async function loadDeviceStore(agencyId: string): Promise<DeviceStore> {
     await eraseStorage();
     store.setState({ ...store.getInitialState(), agencyId });
   }
+  store.setState({ isFastForwarding: false });
   return store;
 }
 
@@ -70,7 +71,8 @@ export async function startDevice(): Promise<void> {
       foregroundMonitor: createSimulatedForegroundMonitor(store),
       photoSource: createDrawnPhotoSource(store, fileStorage),
       pushChannel,
-      MapCanvas: MapLibreCanvas,
+      // Drawing the positions that a fast-forward passes through would take most of its time.
+      MapCanvas: memo(MapLibreCanvas, () => store.getState().isFastForwarding),
       ...createSimulatedNetwork(store),
       ...createSimulatedOutputs(store),
     },

@@ -30,6 +30,11 @@ export function MapLibreCanvas({ mapStyle, sources, camera, onCameraMove }: MapC
       touchPitch: false,
     });
     if (camera) createdMap.jumpTo(camera);
+    // Screenshots wait for this attribute to go.
+    container.toggleAttribute('data-map-loading', true);
+    createdMap.on('render', () =>
+      container.toggleAttribute('data-map-loading', !createdMap.loaded()),
+    );
     return createdMap;
   });
 
