@@ -29,7 +29,7 @@ export const VEHICLES = [
 ];
 
 /** A pair of stops, one on each side of the street, `fraction` of the way from `from` to `to`. */
-export interface StopDescription {
+interface StopDescription {
   name: string;
   /** The name of the stop that serves buses from `to` to `from`. Default: `name`. */
   oppositeName?: string;

@@ -134,7 +134,7 @@ export const RAILWAY: Point[] = [[-2000, 760], [-1250, 630], [-650, 565], [-200,
 // prettier-ignore
 const SHORELINE: Point[] = [[-2000, -1250], [-1500, -1120], [-1050, -1180], [-650, -1090], [-300, -1140], [70, -1150], [430, -1110], [760, -1130], [1050, -1210], [1350, -1060], [1650, -980], [2000, -1100]];
 
-export interface AreaDescription {
+interface AreaDescription {
   tags: Tags;
   /** Curved where it is a shore or a wood, straight where it follows streets. */
   outline: 'curved' | 'straight';
