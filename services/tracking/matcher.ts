@@ -172,9 +172,14 @@ function attachCheapest(
   return cheapest;
 }
 
+function compareCosts(a: Hypothesis, b: Hypothesis): number {
+  return a.cost - b.cost;
+}
+
 /** Sorts, prunes and normalizes `hypotheses` in place. The caller must own every element. */
 function rankHypotheses(hypotheses: Hypotheses): Hypotheses {
-  hypotheses.sort((a, b) => a.cost - b.cost).splice(MAX_HYPOTHESIS_COUNT);
+  hypotheses.sort(compareCosts);
+  while (hypotheses.length > MAX_HYPOTHESIS_COUNT) hypotheses.pop();
   const bestCost = hypotheses[0].cost;
   for (const hypothesis of hypotheses) hypothesis.cost -= bestCost;
   return hypotheses;

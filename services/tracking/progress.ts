@@ -24,13 +24,16 @@ const MAX_DETACHED_M = 250;
 const MAX_DRIFT_PER_ACCURACY = 2;
 const SMOOTHING_GAIN_PER_S = 0.25;
 
-/** Updates `status`, `distanceAlongM` and the matcher's fields for an accepted fix. */
+type Position = Pick<TrackerState, 'distanceAlongM' | 'hypotheses' | 'standingPoint'>;
+export type Progress = Position & Pick<TrackerState, 'status' | 'outsideFixCount'>;
+
+/** Locates an accepted fix along the shape. */
 export function advanceProgress(
   route: PreparedRoute,
   state: TrackerState,
   previousFix: Fix | null,
   fix: Fix,
-): TrackerState {
+): Progress {
   const candidates = findCandidates(route.path, fix);
   const motion = previousFix && measureMotion(previousFix, fix, state.standingPoint);
   const position =
@@ -45,7 +48,7 @@ export function advanceProgress(
   let { status } = state;
   if (outsideFixCount >= OUTSIDE_FIX_COUNT_TO_LEAVE) status = 'off_route';
   else if (best.offsetM !== null) status = 'on_route';
-  return { ...state, status, distanceAlongM, hypotheses, standingPoint, outsideFixCount };
+  return { status, distanceAlongM, hypotheses, standingPoint, outsideFixCount };
 }
 
 /** The position of a standing vehicle drifts. Matching that drift would move it along the trip. */
@@ -60,7 +63,7 @@ function matchPosition(
   state: TrackerState,
   motion: Motion | null,
   fix: Fix,
-): Pick<TrackerState, 'distanceAlongM' | 'hypotheses' | 'standingPoint'> {
+): Position {
   const hypotheses = motion
     ? advanceHypotheses(route.path, candidates, fix, motion, state.hypotheses)
     : acquireHypotheses(route, candidates, fix, state.distanceAlongM);

@@ -14,54 +14,72 @@ import { ARRIVAL_RADIUS_M, DEPARTURE_RADIUS_M, isOffShape, MAX_ZONE_REACH_M } fr
 
 const OPPOSITE_DIRECTION_DEGREES = 135;
 
-/** Applies the stop rules to the stretch of the shape from `start` to `state.distanceAlongM`. */
+/** The part of the shape that the vehicle has just driven. */
+interface Stretch {
+  start: TimedPosition;
+  endM: number;
+  /** The vehicle's distance from the shape at `endM`. */
+  offsetM: number;
+  fixes: FixPair;
+}
+
+/** Applies the stop rules to the shape from `start` to `state.distanceAlongM`. */
 export function detectStopsAlongShape(
   route: PreparedRoute,
   state: TrackerState,
   start: TimedPosition,
   fixes: FixPair,
 ): TrackerState {
-  const { fix } = fixes;
-  const endM = state.distanceAlongM;
-  const isOnStreet = (state.hypotheses[0].offsetM ?? Infinity) <= ARRIVAL_RADIUS_M + fix.accuracyM;
-
-  function getCrossingTimeMs(distanceAlongM: number): number {
-    const stretchM = endM - start.distanceAlongM;
-    const ratio = stretchM > 0 ? (distanceAlongM - start.distanceAlongM) / stretchM : 1;
-    return interpolateValue(start.timestampMs, fix.timestampMs, clampValue(ratio, 0, 1));
-  }
-
-  function findArrivalMs(stop: PreparedStop): number | null {
-    if (isOffShape(stop) || !isOnStreet) return findArrivalTimeMs(stop, fixes);
-    if (start.distanceAlongM > stop.distanceAlongM + ARRIVAL_RADIUS_M + fix.accuracyM / 2)
-      return null;
-    return getCrossingTimeMs(stop.arrivalM);
-  }
-
-  function findDepartureMs(stop: PreparedStop, hasArrived: boolean): number | null {
-    if (hasArrived && isOffShape(stop) && endM >= stop.distanceAlongM - stop.offsetM) {
-      return findDepartureTimeMs(stop, fixes);
-    }
-    if (endM <= stop.departureM) return null;
-    // At a corner the match can run ahead of the vehicle, so the fix itself must agree.
-    const isFixNear = getStopDistanceM(stop, fix) < DEPARTURE_RADIUS_M - fix.accuracyM;
-    const isInReach = endM < stop.distanceAlongM + MAX_ZONE_REACH_M;
-    return isFixNear && isInReach ? null : getCrossingTimeMs(stop.departureM);
-  }
-
+  const offsetM = state.hypotheses[0].offsetM ?? Infinity;
+  const stretch = { start, endM: state.distanceAlongM, offsetM, fixes };
   let next = state;
   for (let index = state.nextStopIndex; index < route.stops.length; index++) {
     const stop = route.stops[index]!;
-    if (endM < stop.arrivalM) break;
+    if (stretch.endM < stop.arrivalM) break;
 
-    const arrivalMs = findArrivalMs(stop);
+    const arrivalMs = findStretchArrivalMs(stop, stretch);
     if (arrivalMs !== null) next = recordArrival(next, index, arrivalMs);
+
+    // Departing this stop would also depart the previous one, ahead of its own time.
     const previousVisit = next.stopVisits[index - 1];
     if (previousVisit?.departedAtMs === null && previousVisit.arrivedAtMs !== null) continue;
-    const departureMs = findDepartureMs(stop, next.stopVisits[index]?.arrivedAtMs !== null);
+    const hasArrived = next.stopVisits[index]?.arrivedAtMs !== null;
+    const departureMs = findStretchDepartureMs(stop, stretch, hasArrived);
     if (departureMs !== null) next = recordDepartures(next, index, departureMs);
   }
   return next;
+}
+
+function getCrossingTimeMs({ start, endM, fixes }: Stretch, distanceAlongM: number): number {
+  const lengthM = endM - start.distanceAlongM;
+  const ratio = lengthM > 0 ? (distanceAlongM - start.distanceAlongM) / lengthM : 1;
+  return interpolateValue(start.timestampMs, fixes.fix.timestampMs, clampValue(ratio, 0, 1));
+}
+
+function findStretchArrivalMs(stop: PreparedStop, stretch: Stretch): number | null {
+  const { accuracyM } = stretch.fixes.fix;
+  const isOnOtherStreet = stretch.offsetM > ARRIVAL_RADIUS_M + accuracyM;
+  if (isOffShape(stop) || isOnOtherStreet) return findArrivalTimeMs(stop, stretch.fixes);
+  const startedPastM = stretch.start.distanceAlongM - stop.distanceAlongM;
+  if (startedPastM > ARRIVAL_RADIUS_M + accuracyM / 2) return null;
+  return getCrossingTimeMs(stretch, stop.arrivalM);
+}
+
+function findStretchDepartureMs(
+  stop: PreparedStop,
+  stretch: Stretch,
+  hasArrived: boolean,
+): number | null {
+  const { endM, fixes } = stretch;
+  if (hasArrived && isOffShape(stop) && endM >= stop.distanceAlongM - stop.offsetM) {
+    const leftAtMs = findDepartureTimeMs(stop, fixes);
+    if (leftAtMs !== null) return leftAtMs;
+  }
+  if (endM <= stop.departureM) return null;
+  // At a corner the match can run ahead of the vehicle, so the fix itself must agree.
+  const isFixNear = getStopDistanceM(stop, fixes.fix) < DEPARTURE_RADIUS_M - fixes.fix.accuracyM;
+  const isInReach = endM < stop.distanceAlongM + MAX_ZONE_REACH_M;
+  return isFixNear && isInReach ? null : getCrossingTimeMs(stretch, stop.departureM);
 }
 
 /** Applies the radius rule to the next stop while the vehicle does not follow the shape. */

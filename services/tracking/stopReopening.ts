@@ -17,10 +17,14 @@ import { ARRIVAL_RADIUS_M, DEPARTURE_RADIUS_M } from './stopZone';
 const MAX_WITHDRAWN_ARRIVAL_COUNT = 2;
 const MAX_TRIP_DURATION_MS = 24 * 60 * 60_000;
 
-/** Restarts the trip if the vehicle returns to the first stop before its scheduled departure. */
+/**
+ * Restarts the trip if the vehicle returns to the first stop before its scheduled departure.
+ * `earlierFix` is the accepted fix before `fixes.fix`, even across a discontinuity.
+ */
 export function applyLayoverRule(
   route: PreparedRoute,
   state: TrackerState,
+  earlierFix: Fix | null,
   fixes: FixPair,
 ): TrackerState {
   const firstStop = route.stops[0];
@@ -28,8 +32,7 @@ export function applyLayoverRule(
     return state;
 
   // A stop that the driver skipped while standing at it has not been returned to.
-  const isStillThere =
-    state.lastFix && getStopDistanceM(firstStop, state.lastFix) <= ARRIVAL_RADIUS_M;
+  const isStillThere = earlierFix && getStopDistanceM(firstStop, earlierFix) <= ARRIVAL_RADIUS_M;
   const returnMs = isStillThere ? null : findArrivalTimeMs(firstStop, fixes);
   if (returnMs === null || isLaterPass(route, state, firstStop.distanceAlongM)) return state;
 
@@ -49,8 +52,8 @@ function isBeforeTrip({ stops }: PreparedRoute, state: TrackerState, fix: Fix): 
   const startMs = stops[0]?.departureMs;
   const hasBeenAtFirstStop = state.stopVisits[0]?.arrivedAtMs !== null;
   if (startMs === undefined) {
-    const hasServedStops = countArrivals(state.stopVisits) > MAX_WITHDRAWN_ARRIVAL_COUNT;
-    return !hasBeenAtFirstStop && !hasServedStops && state.status === 'off_route';
+    if (hasBeenAtFirstStop || state.status !== 'off_route') return false;
+    return countArrivals(state.stopVisits) <= MAX_WITHDRAWN_ARRIVAL_COUNT;
   }
   const endMs = stops[stops.length - 1]?.departureMs ?? startMs;
   return fix.timestampMs < (hasBeenAtFirstStop ? startMs : (startMs + endMs) / 2);
@@ -92,8 +95,8 @@ export function correctMisdatedVisits(state: TrackerState, fix: Fix): TrackerSta
   const elapsedMs = fix.timestampMs - state.lastFix.timestampMs;
   if (elapsedMs >= 0 && elapsedMs <= MAX_TRIP_DURATION_MS) return state;
 
-  const correctTime = (timeMs: number | null) =>
-    timeMs === misdatedMs ? Math.round(fix.timestampMs) : timeMs;
+  const correctedMs = Math.round(fix.timestampMs);
+  const correctTime = (timeMs: number | null) => (timeMs === misdatedMs ? correctedMs : timeMs);
   const stopVisits = state.stopVisits.map((visit) =>
     visit.arrivedAtMs === misdatedMs || visit.departedAtMs === misdatedMs
       ? {

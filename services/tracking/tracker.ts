@@ -2,11 +2,12 @@ import { listEvents, type TrackerEvent } from './events';
 import type { Fix } from './fix';
 import { classifyFix } from './fixFilter';
 import { isSameTrack, MIN_BREAK_M } from './matcher';
-import { advanceProgress } from './progress';
+import { advanceProgress, type Progress } from './progress';
 import type { PreparedRoute } from './route';
 import { advanceShapelessTrip } from './shapelessTrip';
 import type { TrackerState } from './state';
 import { detectStopOffShape, detectStopsAlongShape } from './stopDetection';
+import type { FixPair } from './stopProximity';
 import { applyLayoverRule, correctMisdatedVisits, reopenSkippedStops } from './stopReopening';
 
 /** Pure. Returns `state` itself for a duplicate, stale or inaccurate fix. */
@@ -23,39 +24,55 @@ export function advanceTracker(
 
   const { previousFix } = verdict;
   const fixes = { previousFix: previousFix ?? fix, fix };
-  const corrected = correctMisdatedVisits(state, fix);
-  const advanced = route.hasShape
-    ? advanceAlongShape(route, corrected, previousFix, fix)
-    : advanceShapelessTrip(route, corrected, fixes);
-  const next = {
-    ...applyLayoverRule(route, advanced, fixes),
-    lastFix: fix,
-    priorFixAtMs: previousFix?.timestampMs ?? null,
-    suspects: null,
-  };
+  const progress = route.hasShape ? advanceProgress(route, state, previousFix, fix) : state;
+  const moved = acceptFix(correctMisdatedVisits(state, fix), progress, previousFix, fix);
+  const detected = route.hasShape
+    ? detectStops(route, state, moved, fixes)
+    : advanceShapelessTrip(route, moved, fixes);
+  const next = applyLayoverRule(route, detected, state.lastFix, fixes);
   return { state: next, events: listEvents(state, next) };
 }
 
-function advanceAlongShape(
-  route: PreparedRoute,
+/** Lists every field, because an object spread here would cost more than the map matching. */
+function acceptFix(
   state: TrackerState,
+  progress: Progress,
   previousFix: Fix | null,
   fix: Fix,
 ): TrackerState {
-  const fixes = { previousFix: previousFix ?? fix, fix };
-  const matched = advanceProgress(route, state, previousFix, fix);
-  const best = matched.hypotheses[0];
-  if (best.offsetM === null || !best.origin) return detectStopOffShape(route, matched, fixes);
+  return {
+    status: progress.status,
+    distanceAlongM: progress.distanceAlongM,
+    nextStopIndex: state.nextStopIndex,
+    stopVisits: state.stopVisits,
+    lastFix: fix,
+    priorFixAtMs: previousFix?.timestampMs ?? null,
+    suspects: null,
+    hypotheses: progress.hypotheses,
+    standingPoint: progress.standingPoint,
+    outsideFixCount: progress.outsideFixCount,
+  };
+}
 
-  if (previousFix && isSameTrack(best, state.hypotheses[0])) {
-    const start = { distanceAlongM: state.distanceAlongM, timestampMs: previousFix.timestampMs };
-    return detectStopsAlongShape(route, matched, start, fixes);
+function detectStops(
+  route: PreparedRoute,
+  before: TrackerState,
+  after: TrackerState,
+  fixes: FixPair,
+): TrackerState {
+  const best = after.hypotheses[0];
+  if (best.offsetM === null || !best.origin) return detectStopOffShape(route, after, fixes);
+
+  const { previousFix, fix } = fixes;
+  if (previousFix !== fix && isSameTrack(best, before.hypotheses[0])) {
+    const start = { distanceAlongM: before.distanceAlongM, timestampMs: previousFix.timestampMs };
+    return detectStopsAlongShape(route, after, start, fixes);
   }
 
   // The vehicle has been on the new track since its origin, and served the stops since then.
-  const isBackward = best.distanceAlongM < state.distanceAlongM - MIN_BREAK_M;
+  const isBackward = best.distanceAlongM < before.distanceAlongM - MIN_BREAK_M;
   const reopened = isBackward
-    ? reopenSkippedStops(route, matched, best.origin.distanceAlongM)
-    : matched;
+    ? reopenSkippedStops(route, after, best.origin.distanceAlongM)
+    : after;
   return detectStopsAlongShape(route, reopened, best.origin, fixes);
 }

@@ -50,7 +50,7 @@ export function findProjections(path: Path, point: LatLon, radiusM: number): Pro
     isApproaching = ratio === 1;
     if (!isMinimum) continue;
 
-    const offsetM = Math.hypot(startX + ratio * deltaX, startY + ratio * deltaY);
+    const offsetM = Math.sqrt((startX + ratio * deltaX) ** 2 + (startY + ratio * deltaY) ** 2);
     if (offsetM > radiusM) continue;
     const distanceAlongM = segment.startM + ratio * segment.lengthM;
     projections.push({ distanceAlongM, offsetM, bearing: segment.bearing });
