@@ -5,6 +5,7 @@ import { createTokens } from './auth/tokens.js';
 import type { Config } from './config.js';
 import type { Database } from './database/database.js';
 import { createPositionPublisher } from './positions/publisher.js';
+import { createPositionWriter } from './positions/writer.js';
 import { createRoutingService } from './routing/service.js';
 import { loadRoutingEngine } from './routing/valhalla/engine.js';
 
@@ -19,6 +20,7 @@ export async function createDependencies(config: Config, database: Database, log
     tokens: await createTokens(config.jwtSecret),
     loadCaller: createCallerLoader(database),
     attemptLimiter: createAttemptLimiter(database),
+    writePositions: createPositionWriter(database),
     positionPublisher: createPositionPublisher(database, logger),
     routing: await createRoutingService({
       dataDirectory: config.dataDirectory,

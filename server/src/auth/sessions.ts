@@ -1,4 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { createBatchLoader } from '../database/batchLoader.js';
 import type { Database, Transaction } from '../database/database.js';
 import { ProblemError } from '../http/problem.js';
 import { publishRevocation } from '../realtime/notifications.js';
@@ -22,6 +23,7 @@ export function createCallerLoader(database: Database): CallerLoader {
   // Prepared, because every request runs it: disabling an account takes effect at once.
   const query = database.unscoped
     .select({
+      sessionId: sessions.id,
       userId: users.id,
       agencyId: users.agencyId,
       role: users.role,
@@ -31,16 +33,19 @@ export function createCallerLoader(database: Database): CallerLoader {
     })
     .from(sessions)
     .innerJoin(users, and(eq(users.agencyId, sessions.agencyId), eq(users.id, sessions.userId)))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('load_caller');
+    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
+    .prepare('load_callers');
+  const loadRow = createBatchLoader(async (sessionIds: readonly string[]) => {
+    const rows = await query.execute({ sessionIds });
+    return sessionIds.map((id) => rows.find((row) => row.sessionId === id));
+  });
 
   return async function loadCaller(sessionId) {
-    const [row] = await query.execute({ sessionId });
+    const row = await loadRow(sessionId);
     if (!row) throw createSessionEndedError();
-    const { isActive, revokedAt, ...user } = row;
-    assertAccountActive({ isActive });
-    if (revokedAt) throw createSessionEndedError();
-    return { sessionId, ...user };
+    assertAccountActive(row);
+    if (row.revokedAt) throw createSessionEndedError();
+    return row;
   };
 }
 

@@ -1,8 +1,16 @@
 import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { ProblemError } from '../http/problem.js';
 
 const TOKEN_LIFETIMES = { access: '15 minutes', refresh: '30 days' };
+const MAX_CACHED_TOKEN_COUNT = 20_000;
+
 type TokenKind = keyof typeof TOKEN_LIFETIMES;
+
+interface AccessPayload {
+  sub: string;
+  exp: number;
+}
 
 export interface SessionClaims {
   sessionId: string;
@@ -20,6 +28,10 @@ export async function createTokens(secret: string) {
     false,
     ['sign', 'verify'],
   );
+
+  // A vehicle presents the same token every 5 s, and each signature check waits for the thread
+  // pool that also hashes passwords.
+  const verifiedAccessTokens = new LRUCache<string, AccessPayload>({ max: MAX_CACHED_TOKEN_COUNT });
 
   function signToken(kind: TokenKind, payload: JWTPayload): Promise<string> {
     return new SignJWT(payload)
@@ -49,7 +61,11 @@ export async function createTokens(secret: string) {
 
     /** Returns the session ID. */
     async verifyAccessToken(token: string): Promise<string> {
-      return (await verifyToken<{ sub: string }>('access', token)).sub;
+      const cached = verifiedAccessTokens.get(token);
+      if (cached && Date.now() < cached.exp * 1000) return cached.sub;
+      const payload = await verifyToken<AccessPayload>('access', token);
+      verifiedAccessTokens.set(token, payload);
+      return payload.sub;
     },
 
     async verifyRefreshToken(token: string): Promise<SessionClaims> {

@@ -1,65 +1,43 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { users } from '../auth/tables.js';
-import { getRecordColumns } from '../database/columns.js';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
-import { livePositions } from '../positions/tables.js';
 import { isShiftOpen, shifts } from '../shifts/tables.js';
-import { getOnBoardCount } from '../tripRuns/queries.js';
-import { tripRuns } from '../tripRuns/tables.js';
-import { compareFleetNumbers } from '../vehicles/queries.js';
-import { vehicles } from '../vehicles/tables.js';
-import type { LiveVehicle } from './schemas.js';
+import { onBoardCount } from '../tripRuns/tables.js';
+import { fleetNumberOrder } from '../vehicles/tables.js';
 
-/** One entry per open shift, so that a vehicle that has sent no position is listed too. */
-export async function listLiveVehicles(transaction: Transaction): Promise<LiveVehicle[]> {
-  const rows = await selectOpenShifts(transaction);
-  const nowMs = Date.now();
-
-  return rows.sort(compareFleetNumbers).map(({ position, trip, ...vehicle }) => ({
-    ...vehicle,
-    position: position && {
-      ...position,
-      ageS: Math.max(0, Math.round((nowMs - Date.parse(position.positionAt)) / 1000)),
-    },
-    trip: trip && { ...trip, onBoard: getOnBoardCount(trip.onBoard) },
-  }));
+function formatInstant(column: SQLWrapper) {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-function selectOpenShifts(transaction: Transaction) {
-  const { shiftId, tripRunId, receivedAt, ...positionColumns } = getRecordColumns(livePositions);
-  const runningTrip = transaction
-    .select()
-    .from(tripRuns)
-    .where(and(eq(tripRuns.shiftId, shifts.id), eq(tripRuns.status, 'running')))
-    .orderBy(desc(tripRuns.receivedAt))
-    .limit(1)
-    .as('running_trip');
-
-  return transaction
-    .select({
-      shiftId: shifts.id,
-      shiftStatus: shifts.status,
-      shiftStartedAt: shifts.startedAt,
-      blockId: shifts.blockId,
-      driverId: shifts.driverId,
-      driverName: users.displayName,
-      vehicleId: shifts.vehicleId,
-      fleetNumber: vehicles.fleetNumber,
-      vehicleStatus: vehicles.status,
-      position: positionColumns,
-      trip: {
-        tripRunId: runningTrip.id,
-        tripId: runningTrip.tripId,
-        routeShortName: runningTrip.routeShortName,
-        headsign: runningTrip.headsign,
-        onBoard: runningTrip.netBoardingCount,
-        deviationS: runningTrip.deviationS,
-      },
-    })
-    .from(shifts)
-    .innerJoin(users, eq(users.id, shifts.driverId))
-    .innerJoin(vehicles, eq(vehicles.id, shifts.vehicleId))
-    .leftJoin(livePositions, eq(shiftId, shifts.id))
-    .leftJoinLateral(runningTrip, sql`true`)
-    .where(isShiftOpen);
+/**
+ * Returns a `LiveVehicle` for each open shift, even one that has sent no position. PostgreSQL
+ * writes the JSON: mapping a large fleet's rows here would block the event loop and delay alerts.
+ */
+export async function getLiveVehiclesJson(transaction: Transaction): Promise<string> {
+  const { rows } = await transaction.execute<{ json: string | null }>(sql`
+    select json_agg(vehicle)::text as json from (
+      select shifts.id as "shiftId", shifts.status as "shiftStatus",
+        ${formatInstant(shifts.startedAt)} as "shiftStartedAt", block_id as "blockId",
+        driver_id as "driverId", display_name as "driverName", vehicle_id as "vehicleId",
+        fleet_number as "fleetNumber", vehicles.status as "vehicleStatus",
+        (select fix from (
+          select lat, lon, speed_mps as "speedMps", bearing, accuracy_m as "accuracyM",
+            ${formatInstant(sql`recorded_at`)} as "recordedAt",
+            ${formatInstant(sql`position_at`)} as "positionAt",
+            greatest(0, round(date_part('epoch', now() - position_at))) as "ageS",
+            clock_offset_s as "clockOffsetS"
+          from live_positions where shift_id = shifts.id
+        ) as fix) as position,
+        (select run from (
+          select id as "tripRunId", trip_id as "tripId", route_short_name as "routeShortName",
+            headsign, ${onBoardCount} as "onBoard", deviation_s as "deviationS"
+          from trip_runs where shift_id = shifts.id and status = 'running'
+          order by received_at desc limit 1
+        ) as run) as trip
+      from shifts
+      join users on users.id = driver_id
+      join vehicles on vehicles.id = vehicle_id
+      where ${isShiftOpen}
+      order by ${fleetNumberOrder}
+    ) as vehicle`);
+  return rows[0]?.json ?? '[]';
 }

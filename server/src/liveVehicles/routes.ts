@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
-import { listLiveVehicles } from './queries.js';
+import { getLiveVehiclesJson } from './queries.js';
 import { liveVehicleSchema } from './schemas.js';
 
 export const liveVehicleRoutes = [
@@ -10,7 +10,14 @@ export const liveVehicleRoutes = [
     operationId: 'listLiveVehicles',
     summary: 'Vehicles on an open shift, with position age, trip, deviation and load',
     access: 'dispatcher',
-    response: z.array(liveVehicleSchema),
-    handle: ({ withTransaction }) => withTransaction(listLiveVehicles),
+    customResponses: {
+      200: {
+        description: 'Success',
+        content: { 'application/json': { schema: z.array(liveVehicleSchema) } },
+      },
+    },
+    async handle({ withTransaction, response }) {
+      response.type('json').send(await withTransaction(getLiveVehiclesJson));
+    },
   }),
 ];

@@ -6,7 +6,7 @@ import { getShift } from '../shifts/queries.js';
 import { RecordError } from '../sync/recordError.js';
 import { createInvalidResult, type SyncResult } from '../sync/results.js';
 import { selectLiveSample } from './liveSample.js';
-import { listPositions, savePositions } from './queries.js';
+import { listPositions } from './queries.js';
 import {
   dispatchPositionSchema,
   positionSampleSchema,
@@ -27,13 +27,13 @@ export const positionRoutes = [
     documentedBody: positionsRequestSchema,
     maxBodyBytes: 512 * 1024,
     response: positionsResponseSchema,
-    async handle({ withTransaction, dependencies, caller, body }) {
+    async handle({ dependencies, caller, body }) {
       const { shift } = body;
       const { samples, rejected } = validateSamples(body.samples);
       const liveSample = selectLiveSample(samples, Date.parse(body.sentAt), Date.now());
-      const { shiftClosedAt, hasLivePositionMoved } = await withTransaction((transaction) =>
-        savePositions(transaction, caller.userId, { shift, samples, liveSample }),
-      ).catch(rethrowShiftError);
+      const { shiftClosedAt, hasLivePositionMoved } = await dependencies
+        .writePositions(caller.agencyId, { driverId: caller.userId, shift, samples, liveSample })
+        .catch(rethrowShiftError);
 
       if (liveSample && hasLivePositionMoved) {
         const { id, clockOffsetS, ...position } = liveSample;

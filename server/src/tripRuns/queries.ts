@@ -5,7 +5,7 @@ import { requireOwnShift } from '../shifts/queries.js';
 import { shifts } from '../shifts/tables.js';
 import { assertSameParent, requireOwnParent } from '../sync/recordError.js';
 import type { CountEventRecord, StopEventRecord, TripRunRecord } from './schemas.js';
-import { countEvents, stopEvents, tripRuns } from './tables.js';
+import { countEvents, onBoardCount, stopEvents, tripRuns } from './tables.js';
 
 export async function saveTripRun(
   transaction: Transaction,
@@ -87,13 +87,10 @@ async function updateDeviation(transaction: Transaction, tripRunId: string): Pro
     .where(eq(tripRuns.id, tripRunId));
 }
 
-export function getOnBoardCount(netBoardingCount: number): number {
-  return Math.max(0, netBoardingCount);
-}
-
 export async function listTripRuns(transaction: Transaction, shiftId: string) {
+  const { netBoardingCount, ...runColumns } = getRecordColumns(tripRuns);
   const runs = await transaction
-    .select(getRecordColumns(tripRuns))
+    .select({ ...runColumns, onBoard: onBoardCount })
     .from(tripRuns)
     .where(eq(tripRuns.shiftId, shiftId))
     .orderBy(tripRuns.receivedAt);
@@ -104,9 +101,8 @@ export async function listTripRuns(transaction: Transaction, shiftId: string) {
     .where(eq(tripRuns.shiftId, shiftId))
     .orderBy(stopEvents.seq);
 
-  return runs.map(({ netBoardingCount, ...run }) => ({
+  return runs.map((run) => ({
     ...run,
-    onBoard: getOnBoardCount(netBoardingCount),
     stopEvents: events.filter(({ tripRunId }) => tripRunId === run.id),
   }));
 }

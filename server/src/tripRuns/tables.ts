@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import {
   createAgencyForeignKey,
@@ -75,3 +76,5 @@ export const countEvents = pgTable(
     index('count_events_trip_run_index').on(table.agencyId, table.tripRunId),
   ],
 );
+
+export const onBoardCount = sql<number>`greatest(0, ${tripRuns.netBoardingCount})`;

@@ -5,14 +5,7 @@ import { inspections } from '../inspections/tables.js';
 import { publishToAllDrivers, publishToDispatchers } from '../realtime/notifications.js';
 import { isShiftOpen, shifts } from '../shifts/tables.js';
 import type { Vehicle, VehicleState } from './schemas.js';
-import { vehicles, vehicleTypes } from './tables.js';
-
-/** Sorts 9 before 10. */
-const fleetNumberCollator = new Intl.Collator('en', { numeric: true });
-
-export function compareFleetNumbers(a: { fleetNumber: string }, b: { fleetNumber: string }) {
-  return fleetNumberCollator.compare(a.fleetNumber, b.fleetNumber);
-}
+import { fleetNumberOrder, vehicles, vehicleTypes } from './tables.js';
 
 export async function listVehicles(transaction: Transaction, userId: string): Promise<Vehicle[]> {
   const lastInspection = transaction
@@ -38,9 +31,10 @@ export async function listVehicles(transaction: Transaction, userId: string): Pr
     })
     .from(vehicles)
     .innerJoin(vehicleTypes, eq(vehicleTypes.id, vehicles.typeId))
-    .leftJoinLateral(lastInspection, sql`true`);
+    .leftJoinLateral(lastInspection, sql`true`)
+    .orderBy(fleetNumberOrder);
 
-  return rows.sort(compareFleetNumbers).map(({ lastResults, ...vehicle }) => ({
+  return rows.map(({ lastResults, ...vehicle }) => ({
     ...vehicle,
     defects: (lastResults ?? [])
       .filter(({ result }) => result === 'fail')

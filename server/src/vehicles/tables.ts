@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { doublePrecision, pgTable, text, unique, uuid, varchar } from 'drizzle-orm/pg-core';
 import { agencies } from '../agencies/tables.js';
 import {
@@ -43,3 +44,6 @@ export const vehicles = pgTable(
     unique('vehicles_fleet_number_unique').on(table.agencyId, table.fleetNumber),
   ],
 );
+
+/** Sorts 9 before 10. */
+export const fleetNumberOrder = sql`length(${vehicles.fleetNumber}), ${vehicles.fleetNumber}`;

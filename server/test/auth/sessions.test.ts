@@ -47,6 +47,7 @@ function advanceClockPastAccessTokenExpiry() {
 describe('tokens', () => {
   test('an expired access token is refused, and refreshing replaces it', async () => {
     const driver = await createTestUser(server, agency.id);
+    await server.request(driver).get('/agency').expect(200);
     advanceClockPastAccessTokenExpiry();
 
     await server.request(driver).get('/agency').expect(401);

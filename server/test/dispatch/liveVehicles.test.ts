@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { liveVehicleSchema } from '../../src/liveVehicles/schemas.js';
 import {
   buildCountEvent,
   buildSample,
@@ -10,6 +11,17 @@ import { createRunningScenario } from '../support/scenario.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = await useTestServer();
+
+test('a live vehicle has its documented fields and no others', async () => {
+  const { getLiveVehicle, postPositions } = await createRunningScenario(server);
+  const sample = buildSample();
+  await postPositions([sample]);
+
+  const liveVehicle = await getLiveVehicle();
+
+  expect(liveVehicleSchema.parse(liveVehicle)).toEqual(liveVehicle);
+  expect(liveVehicle.position?.recordedAt).toBe(sample.recordedAt);
+});
 
 test('a vehicle that has sent no position is listed', async () => {
   const { getLiveVehicle, vehicle, driver } = await createRunningScenario(server);

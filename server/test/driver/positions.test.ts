@@ -1,6 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { buildSample, DAY_S, getInstant } from '../support/records.js';
-import { createScenario } from '../support/scenario.js';
+import { selectLiveSample } from '../../src/positions/liveSample.js';
+import type { ShiftRecord } from '../../src/shifts/schemas.js';
+import { createTestUser } from '../support/fixtures.js';
+import { buildSample, buildShift, DAY_S, getInstant } from '../support/records.js';
+import { createRunningScenario, createScenario } from '../support/scenario.js';
 import { openSocket } from '../support/socket.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -27,6 +30,31 @@ test('a repeated sample is stored once', async () => {
   await Promise.all([postPositions([sample, sample]), postPositions([sample])]);
 
   expect(await getAsDispatcher(`/dispatch/shifts/${shift.id}/positions`)).toHaveLength(1);
+});
+
+test('uploads that share a statement each get their own result', async () => {
+  const { agency, driver, vehicle, shift, getAsDispatcher } = await createRunningScenario(server);
+  const colleague = await createTestUser(server, agency.id);
+  function write(driverId: string, uploadShift: ShiftRecord, offsetS: number) {
+    const samples = [buildSampleAt(1, offsetS)];
+    const liveSample = selectLiveSample(samples, Date.now(), Date.now());
+    return server.writePositions(agency.id, { driverId, shift: uploadShift, samples, liveSample });
+  }
+
+  const results = await Promise.allSettled([
+    write(driver.id, shift, -60),
+    write(colleague.id, shift, 0),
+    write(driver.id, shift, -5),
+    write(colleague.id, buildShift(vehicle.id).data, 0),
+  ]);
+
+  expect(results).toMatchObject([
+    { value: { hasLivePositionMoved: false } },
+    { reason: { message: 'This shift belongs to another driver.' } },
+    { value: { hasLivePositionMoved: true } },
+    { value: { hasLivePositionMoved: true } },
+  ]);
+  expect(await getAsDispatcher(`/dispatch/shifts/${shift.id}/positions`)).toHaveLength(2);
 });
 
 test('an invalid sample is reported and the rest are stored', async () => {
