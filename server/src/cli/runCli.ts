@@ -7,7 +7,7 @@ import { assertDatabaseMigrated } from '../database/migrations.js';
 import type { AdminCommand } from './command.js';
 import { commands } from './commands.js';
 
-export interface Terminal {
+interface Terminal {
   environment: NodeJS.ProcessEnv;
   writeOutput(text: string): void;
   writeError(text: string): void;

@@ -5,7 +5,7 @@ import { users } from '../auth/tables.js';
 import type { Transaction } from '../database/database.js';
 import { InputError } from './inputError.js';
 
-export interface NewAccount {
+interface NewAccount {
   employeeId: string;
   displayName: string;
   role: Role;

@@ -1,6 +1,6 @@
 import { dateSchema } from '../http/schemas.js';
 
-export interface TripInstance {
+interface TripInstance {
   serviceDate: string;
   startS: number;
   gtfsTripId: string;

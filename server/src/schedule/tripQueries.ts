@@ -6,7 +6,7 @@ import { createInstantFormatter, type InstantFormatter, type ServiceDay } from '
 import { patterns, routes, shapes, trips, type LatLon, type PatternStop } from './tables.js';
 import { formatTripInstanceId, parseTripInstanceId } from './tripInstanceId.js';
 
-export interface TripPattern {
+interface TripPattern {
   patternId: string;
   /** Empty when the feed has no shape for the trip. */
   shape: LatLon[];

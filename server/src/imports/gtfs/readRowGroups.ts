@@ -1,7 +1,7 @@
 import { requireText } from '../csv/cells.js';
 import { readCsvRows, type CsvColumns, type CsvFile, type CsvRow } from '../csv/readCsvRows.js';
 
-export type RowGroup = [CsvRow, ...CsvRow[]];
+type RowGroup = [CsvRow, ...CsvRow[]];
 
 /**
  * Yields the rows that share a value of `keyColumn`, each group as soon as it is complete.
