@@ -30,6 +30,7 @@ export async function connectDatabase(databaseUrl: string, poolSize = 10): Promi
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // A lost connection fails its query and leaves the pool. The 'error' event that it also emits
   // would end the process if nothing listened.

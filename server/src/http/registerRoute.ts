@@ -6,7 +6,6 @@ import type { Transaction } from '../database/database.js';
 import type { Dependencies } from '../dependencies.js';
 import { ProblemError } from './problem.js';
 import type { Route } from './route.js';
-import { describeValidationError } from './schemas.js';
 
 const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
 
@@ -69,4 +68,9 @@ function parseInput(schema: z.ZodType | undefined, input: unknown): unknown {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   throw new ProblemError(400, 'invalid_request', describeValidationError(result.error));
+}
+
+/** Names the first invalid field, for example "lat: Too big: expected number to be <=90". */
+function describeValidationError({ issues: [issue] }: z.ZodError): string {
+  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
 }

@@ -30,11 +30,6 @@ export const revisionSchema = nonNegativeIntegerSchema.describe(
   'Increases with each change on the device; the highest revision wins',
 );
 
-/** Names the first invalid field, for example "lat: Too big: expected number to be <=90". */
-export function describeValidationError({ issues: [issue] }: z.ZodError): string {
-  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
-}
-
 function hasStorableYear(isoText: string): boolean {
   return !isoText.startsWith('0000');
 }

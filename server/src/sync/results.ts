@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { describeValidationError } from '../http/schemas.js';
 
 export const syncResultSchema = z
   .object({
@@ -18,6 +17,9 @@ export function getRecordId(data: unknown): string {
 }
 
 export function createInvalidResult(data: unknown, error: z.ZodError): SyncResult {
-  const reason = `The server cannot accept this record (${describeValidationError(error)}).`;
+  const fieldNames = new Set(
+    error.issues.map(({ path }) => path.findLast((key) => typeof key === 'string') ?? 'record'),
+  );
+  const reason = `Invalid value in: ${[...fieldNames].join(', ')}.`;
   return { id: getRecordId(data), status: 'rejected', reason };
 }

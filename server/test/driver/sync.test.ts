@@ -49,7 +49,11 @@ test('a batch sent three times at once is stored once', async () => {
 });
 
 test.each([
-  ['a NUL character', (shiftId: string) => buildMessage(shiftId, { body: 'a\0b' }), /NUL/],
+  [
+    'a NUL character',
+    (shiftId: string) => buildMessage(shiftId, { body: 'a\0b' }),
+    /^Invalid value in: body\.$/,
+  ],
   ['an unknown vehicle', () => buildShift(randomUUID()), /vehicle/],
   ['a number out of range', (id: string) => buildInspection(id, { odometer: 2 ** 31 }), /odometer/],
   ['year 0', (id: string) => buildMessage(id, { sentAt: '0000-01-01T00:00:00Z' }), /sentAt/],
