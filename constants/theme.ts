@@ -19,7 +19,7 @@ const DAY_COLORS = {
   background: '#FFFFFF',
   surface: '#F4F7F6',
   card: '#FFFFFF',
-  track: '#EDF1F0',
+  track: '#EFF3F2',
   border: '#D9E0DF',
   inputBorder: '#7F8C8A',
   text: '#101B1A',
@@ -75,7 +75,7 @@ export type ThemeMode = ThemeName | 'auto';
 
 /** The text and fill colors of each kind of status. */
 export const TONES = {
-  neutral: { foreground: 'textSecondary', background: 'surface' },
+  neutral: { foreground: 'textSecondary', background: 'track' },
   primary: { foreground: 'primary', background: 'primaryContainer' },
   success: { foreground: 'success', background: 'successContainer' },
   warning: { foreground: 'warning', background: 'warningContainer' },

@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { PressTarget } from '@/components/PressTarget';
-import { SPACING, TARGET_SIZES, TEXT_SCALES, type ColorName } from '@/constants/theme';
+import {
+  MAX_CONTENT_WIDTH,
+  SPACING,
+  TARGET_SIZES,
+  TEXT_SCALES,
+  type ColorName,
+} from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
 
 interface BannerRowProps {
@@ -17,7 +23,7 @@ interface BannerRowProps {
 
 export function BannerRow({ icon, text, foreground, background, action }: BannerRowProps) {
   const { colors } = useAppTheme();
-  const rowStyle = [styles.row, { backgroundColor: colors[background] }];
+  const fillStyle = { backgroundColor: colors[background] };
   const textProps = { variant: 'label', color: foreground, maxScale: TEXT_SCALES.large } as const;
   const message = (
     <>
@@ -27,19 +33,30 @@ export function BannerRow({ icon, text, foreground, background, action }: Banner
       </AppText>
     </>
   );
-  if (!action) return <View style={rowStyle}>{message}</View>;
+  if (!action) {
+    return (
+      <View style={fillStyle}>
+        <View style={styles.row}>{message}</View>
+      </View>
+    );
+  }
   return (
-    <PressTarget onPress={action.onPress} style={[rowStyle, styles.pressable]}>
-      {message}
-      <AppText {...textProps} weight="bold" style={styles.actionLabel}>
-        {action.label}
-      </AppText>
+    <PressTarget onPress={action.onPress} style={fillStyle}>
+      <View style={[styles.row, styles.pressable]}>
+        {message}
+        <AppText {...textProps} weight="bold" style={styles.actionLabel}>
+          {action.label}
+        </AppText>
+      </View>
     </PressTarget>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',

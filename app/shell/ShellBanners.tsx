@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ALERT_PRESENTATIONS } from '@/app/screens/emergency/alertPresentation';
@@ -19,7 +19,7 @@ const LOCATION_WARNINGS = {
 
 export function ShellBanners() {
   return (
-    <View>
+    <View style={styles.stack}>
       <AlertBanner />
       <StorageBanner />
       <LocationBanner />
@@ -87,3 +87,7 @@ function OfflineBanner() {
   const text = itemCount === 0 ? 'Offline' : `Offline — ${formatCount(itemCount, 'item')} waiting`;
   return <BannerRow icon="cloud-off-outline" text={text} {...TONES.warning} />;
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: 1 },
+});

@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { SPACING, TONES, type Tone } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+const ROOMY_MIN_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -28,11 +29,11 @@ export function EmptyState({
   action,
 }: EmptyStateProps) {
   const { colors } = useAppTheme();
-  const { isShort } = useWindowLayout();
+  const isRoomy = useWindowDimensions().height >= ROOMY_MIN_WINDOW_HEIGHT;
   const { foreground, background } = TONES[tone];
-  const diameter = isProminent && !isShort ? 112 : 72;
+  const diameter = isProminent && isRoomy ? 112 : 72;
   return (
-    <View style={[styles.container, isShort && styles.short]}>
+    <View style={[styles.container, !isRoomy && styles.short]}>
       <View
         style={[
           styles.circle,
@@ -41,7 +42,12 @@ export function EmptyState({
       >
         <Icon name={icon} size={diameter / 2} color={foreground} />
       </View>
-      <AppText variant={isProminent ? 'headline' : 'title'} role="heading" align="center">
+      <AppText
+        variant={isProminent ? 'headline' : 'title'}
+        role="heading"
+        align="center"
+        maxScale={isProminent ? 1 : undefined}
+      >
         {title}
       </AppText>
       {detail !== undefined && (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { COLORS, RADII, TEXT_SCALES } from '@/constants/theme';
 import { getReadableTextColor } from '@/utils/color';
+import { abbreviateRouteName } from '@/utils/routeName';
 
 const MAX_LARGE_TEXT_LENGTH = 3;
 
@@ -15,17 +16,18 @@ interface RouteBadgeProps {
 }
 
 export function RouteBadge({ shortName, color, isMuted = false }: RouteBadgeProps) {
+  const label = abbreviateRouteName(shortName);
   const backgroundColor = isMuted ? COLORS.day.textPassed : color;
   return (
     <View accessible aria-label={`Route ${shortName}`} style={[styles.badge, { backgroundColor }]}>
       <AppText
-        variant={shortName.length > MAX_LARGE_TEXT_LENGTH ? 'small' : 'subtitle'}
+        variant={label.length > MAX_LARGE_TEXT_LENGTH ? 'small' : 'subtitle'}
         weight="bold"
         numberOfLines={1}
         maxScale={TEXT_SCALES.large}
         style={{ color: getReadableTextColor(backgroundColor) }}
       >
-        {shortName}
+        {label}
       </AppText>
     </View>
   );

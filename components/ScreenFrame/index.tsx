@@ -19,7 +19,12 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 interface ScreenFrameProps extends Partial<TopBarProps> {
   /** Drawn edge to edge directly under the top bar, such as a progress bar. */
   subheader?: ReactNode;
-  /** False when `children` is a list that scrolls itself; the content then has no padding. */
+  /** Precedes `children`, or takes the left half of a phone in landscape. */
+  intro?: ReactNode;
+  /**
+   * False when `children` is a list that scrolls itself. The content then has no padding, and an
+   * `intro` always takes the left half.
+   */
   isScrollable?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -33,6 +38,7 @@ interface ScreenFrameProps extends Partial<TopBarProps> {
 export function ScreenFrame({
   title,
   subheader,
+  intro,
   isScrollable = true,
   footer,
   hasFooterBorder = true,
@@ -44,42 +50,60 @@ export function ScreenFrame({
   const { colors } = useAppTheme();
   const { isShort } = useWindowLayout();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const safeAreaStyle = {
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
-  };
+  const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const isSplit = Boolean(intro) && (isShort || !isScrollable);
+  const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
+  const mainPadding = isSplit ? { paddingRight: insets.right } : sidePadding;
+
   return (
     <KeyboardAvoidingView
       // Android draws edge to edge, so its window no longer resizes for the keyboard either.
       behavior="padding"
-      keyboardVerticalOffset={-safeAreaStyle.paddingBottom}
-      style={[styles.fill, { backgroundColor: colors.background }]}
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
-      <View style={[styles.fill, safeAreaStyle]}>
-        {title !== undefined && <TopBar title={title} {...topBarProps} />}
-        {subheader}
-        <StatusBanners />
-        {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.scrollContent, contentStyle]}
+      {title !== undefined && <TopBar title={title} {...topBarProps} />}
+      {subheader}
+      <StatusBanners />
+      <View style={[styles.fill, styles.panes]}>
+        {isSplit && (
+          <View
+            style={[styles.introPane, { paddingLeft: insets.left, borderColor: colors.border }]}
           >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, styles.column, contentStyle]}>{children}</View>
-        )}
-        {Boolean(footer) && (
-          <View style={hasFooterBorder && [styles.footerBorder, { borderColor: colors.border }]}>
-            <View style={[styles.column, styles.footer, isShort && styles.shortFooter]}>
-              {footer}
-            </View>
+            <ScrollView contentContainerStyle={[styles.column, styles.scrollContent]}>
+              {intro}
+            </ScrollView>
           </View>
         )}
+        <View style={[styles.fill, { paddingBottom: bottomInset }]}>
+          <View style={[styles.fill, mainPadding]}>
+            {isScrollable ? (
+              <ScrollView
+                ref={scrollRef}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.column, styles.scrollContent, contentStyle]}
+              >
+                {!isSplit && intro}
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.fill, styles.column, contentStyle]}>{children}</View>
+            )}
+          </View>
+          {Boolean(footer) && (
+            <View
+              style={[
+                mainPadding,
+                hasFooterBorder && styles.footerBorder,
+                { borderColor: colors.border },
+              ]}
+            >
+              <View style={[styles.column, styles.footer, isShort && styles.shortFooter]}>
+                {footer}
+              </View>
+            </View>
+          )}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -87,6 +111,8 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  panes: { flexDirection: 'row' },
+  introPane: { width: '48%', borderRightWidth: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   scrollContent: { flexGrow: 1, gap: SPACING.md, padding: SPACING.gutter },
   footerBorder: { borderTopWidth: 1 },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -7,6 +8,8 @@ import { SPACING, TARGET_SIZES, TEXT_SCALES } from '@/constants/theme';
 import { useScreenChrome } from '@/context/screenChrome';
 import { useAppTheme } from '@/context/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+const BUTTON_SLOT_WIDTH = TARGET_SIZES.minimum + SPACING.sm;
 
 export interface TopBarProps {
   title: string;
@@ -19,17 +22,34 @@ export interface TopBarProps {
 
 export function TopBar({ title, subtitle, onBack, action }: TopBarProps) {
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
   const { hasSosButton } = useScreenChrome();
   const { sosFrame, topBarHeight } = useWindowLayout();
   const sideWidth = hasSosButton ? sosFrame.width + sosFrame.right + SPACING.xs : BUTTON_SLOT_WIDTH;
   return (
-    <View style={[styles.bar, { height: topBarHeight, borderColor: colors.border }]}>
+    <View
+      style={[
+        styles.bar,
+        {
+          height: topBarHeight,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          borderColor: colors.border,
+        },
+      ]}
+    >
       {/* Matches the right side to center the title, and shrinks when the title needs the room. */}
       <View style={[styles.leading, { width: sideWidth }, onBack && styles.buttonSlot]}>
         {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
       </View>
       <View style={styles.titles}>
-        <AppText variant="subtitle" role="heading" align="center" numberOfLines={1}>
+        <AppText
+          variant="subtitle"
+          role="heading"
+          align="center"
+          numberOfLines={1}
+          maxScale={TEXT_SCALES.large}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -49,11 +69,9 @@ export function TopBar({ title, subtitle, onBack, action }: TopBarProps) {
   );
 }
 
-const BUTTON_SLOT_WIDTH = TARGET_SIZES.minimum + SPACING.sm;
-
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
-  leading: { flexShrink: 100, minWidth: SPACING.gutter, paddingLeft: SPACING.sm },
+  leading: { flexShrink: 100_000, minWidth: SPACING.gutter, paddingLeft: SPACING.sm },
   buttonSlot: { minWidth: BUTTON_SLOT_WIDTH },
   titles: { flexGrow: 1, flexShrink: 1 },
   trailing: { alignItems: 'flex-end', paddingRight: SPACING.sm },

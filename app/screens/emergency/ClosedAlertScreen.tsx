@@ -23,14 +23,15 @@ export function ClosedAlertScreen({ alert }: { alert: EmergencyAlert }) {
       <StatusBar style={isNight ? 'light' : 'dark'} />
       <ScreenFrame
         title="Emergency"
-        hasFooterBorder={false}
+        intro={
+          <EmptyState
+            isProminent
+            tone={phase === 'cancelling' ? 'warning' : 'success'}
+            {...ALERT_PRESENTATIONS[phase]}
+          />
+        }
         footer={<Button {...leaveButtonProps} />}
       >
-        <EmptyState
-          isProminent
-          tone={phase === 'cancelling' ? 'warning' : 'success'}
-          {...ALERT_PRESENTATIONS[phase]}
-        />
         <Card>
           <AlertDetailRows alert={alert} />
         </Card>

@@ -12,8 +12,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { CallDispatchButton } from '@/components/CallDispatchButton';
 import { MAX_FORM_WIDTH, RADII, SPACING, TARGET_SIZES } from '@/constants/theme';
-import { useAgency, useDriverServices, usePlatform } from '@/context/services';
+import { useAgency, useDriverServices } from '@/context/services';
 import { useAppTheme } from '@/context/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getAlertPhase, type EmergencyAlert } from '@/services/emergency/emergency';
@@ -23,13 +24,20 @@ import { ALERT_PRESENTATIONS } from './alertPresentation';
 import { Beacon } from './Beacon';
 import { useLeaveAlert } from './useLeaveAlert';
 
-const LARGE_BEACON_MIN_WINDOW_HEIGHT = 760;
+// Window heights, divided by the text scale.
+const LARGE_BEACON_MIN_HEIGHT = 760;
+const BEACON_MIN_HEIGHT = 560;
+
+/** Binds the last two words, so that a wrapped title never ends with one word alone. */
+function bindLastWords(text: string): string {
+  return text.replace(/ (?=\S+$)/, '\u00A0');
+}
 
 /** The red screen of an open alert. */
 export function EmergencyScreen({ alert }: { alert: EmergencyAlert }) {
-  const { colors } = useAppTheme();
+  const { colors, textScale } = useAppTheme();
   const { isShort } = useWindowLayout();
-  const isRoomy = useWindowDimensions().height >= LARGE_BEACON_MIN_WINDOW_HEIGHT;
+  const scaledHeight = useWindowDimensions().height / textScale;
   const phase = getAlertPhase(alert);
   const { icon, title, detail } = ALERT_PRESENTATIONS[phase];
 
@@ -38,7 +46,9 @@ export function EmergencyScreen({ alert }: { alert: EmergencyAlert }) {
 
   const headline = (
     <View style={styles.headline}>
-      <Beacon icon={icon} size={isRoomy ? 180 : 104} />
+      {(isShort || scaledHeight >= BEACON_MIN_HEIGHT) && (
+        <Beacon icon={icon} size={scaledHeight >= LARGE_BEACON_MIN_HEIGHT ? 180 : 104} />
+      )}
       <AppText
         variant="hero"
         color="onEmergency"
@@ -47,7 +57,7 @@ export function EmergencyScreen({ alert }: { alert: EmergencyAlert }) {
         maxScale={1}
         style={styles.title}
       >
-        {title}
+        {bindLastWords(title)}
       </AppText>
       <AppText variant="bodyLarge" color="onEmergency" align="center">
         {detail}
@@ -77,17 +87,15 @@ export function EmergencyScreen({ alert }: { alert: EmergencyAlert }) {
 
 function EmergencyActions({ isCallOffered }: { isCallOffered: boolean }) {
   const { emergency } = useDriverServices();
-  const { systemLinks } = usePlatform();
+
   const { dispatchPhone } = useAgency();
   const leaveButtonProps = useLeaveAlert();
   return (
     <View style={styles.actions}>
       {isCallOffered && dispatchPhone && (
-        <Button
-          label="Call dispatch"
-          icon="phone"
+        <CallDispatchButton
+          phoneNumber={dispatchPhone}
           variant="emergencyFilled"
-          onPress={() => systemLinks.dialPhone(dispatchPhone)}
           style={styles.button}
         />
       )}
@@ -118,7 +126,7 @@ const styles = StyleSheet.create({
   headline: { alignItems: 'center', gap: SPACING.md },
   title: { maxWidth: 280 },
   details: { gap: SPACING.sm, padding: SPACING.gutter, borderRadius: RADII.large },
-  actions: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: 0 },
+  actions: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.sm },
   buttonRow: { gap: SPACING.md },
   button: { minHeight: TARGET_SIZES.tripAction, paddingHorizontal: SPACING.xs },
 });

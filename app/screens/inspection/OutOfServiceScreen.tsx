@@ -4,15 +4,16 @@ import { useStore } from 'zustand';
 import type { RootScreenProps } from '@/app/routes';
 import { Button } from '@/components/Button';
 import { ButtonGroup } from '@/components/ButtonGroup';
+import { CallDispatchButton } from '@/components/CallDispatchButton';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { useAgency, useDriverServices, usePlatform } from '@/context/services';
+import { useAgency, useDriverServices } from '@/context/services';
 
 export function OutOfServiceScreen({ navigation }: RootScreenProps<'OutOfService'>) {
   const { shift: shiftService, inspections } = useDriverServices();
-  const { systemLinks } = usePlatform();
+
   const { dispatchPhone } = useAgency();
   const shift = useStore(shiftService.store, (state) => state.shift);
   const defects = useStore(
@@ -36,13 +37,7 @@ export function OutOfServiceScreen({ navigation }: RootScreenProps<'OutOfService
 
   const footer = (
     <ButtonGroup>
-      {dispatchPhone && (
-        <Button
-          label="Call dispatch"
-          icon="phone"
-          onPress={() => void systemLinks.dialPhone(dispatchPhone)}
-        />
-      )}
+      {dispatchPhone && <CallDispatchButton phoneNumber={dispatchPhone} />}
       <Button
         label="Message dispatch"
         variant={dispatchPhone ? 'outlined' : 'gradient'}

@@ -11,13 +11,14 @@ import { Skeleton } from '@/components/Skeleton';
 import { StatusChip } from '@/components/StatusChip';
 import { SwipeToConfirm } from '@/components/SwipeToConfirm';
 import { presentSaveFailure, presentToast } from '@/components/ToastHost';
+import { TEXT_SCALES } from '@/constants/theme';
 import { useAgency, useDriverServices, usePlatform } from '@/context/services';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useOpenShift } from '@/hooks/useOpenShift';
 import { useShiftSummary } from '@/hooks/useShiftSummary';
 import { formatDuration, formatTimeRange, MINUTE_MS } from '@/utils/time';
 
-import { ShiftTotals } from './ShiftTotals';
+import { FareTotals, ShiftFigures } from './ShiftTotals';
 
 export function EndShiftScreen({ navigation }: RootScreenProps<'EndShift'>) {
   const { shift: shiftService } = useDriverServices();
@@ -45,8 +46,26 @@ export function EndShiftScreen({ navigation }: RootScreenProps<'EndShift'>) {
     block?.name,
     formatTimeRange(startedAt, nowMs, timezone),
   ];
+  const intro = (
+    <>
+      <View>
+        <AppText variant="headline" role="heading" maxScale={1}>
+          {formatDuration(nowMs - Date.parse(startedAt))} on duty
+        </AppText>
+        <AppText color="textSecondary" maxScale={TEXT_SCALES.large}>
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      {summary ? (
+        <ShiftFigures summary={summary} />
+      ) : (
+        <Skeleton label="Loading totals" heights={[88]} />
+      )}
+    </>
+  );
   return (
     <ScreenFrame
+      intro={intro}
       title="End shift"
       onBack={() => navigation.goBack()}
       footer={
@@ -58,16 +77,10 @@ export function EndShiftScreen({ navigation }: RootScreenProps<'EndShift'>) {
         </>
       }
     >
-      <View>
-        <AppText variant="headline" role="heading">
-          {formatDuration(nowMs - Date.parse(startedAt))} on duty
-        </AppText>
-        <AppText color="textSecondary">{facts.filter(Boolean).join(' · ')}</AppText>
-      </View>
       {summary ? (
-        <ShiftTotals summary={summary} />
+        <FareTotals summary={summary} />
       ) : (
-        <Skeleton label="Loading totals" heights={[88, 190]} />
+        <Skeleton label="Loading fares" heights={[190]} />
       )}
       <Card>
         <DetailRow icon="clipboard-check-outline" label="Post-trip inspection">

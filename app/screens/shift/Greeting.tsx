@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { TEXT_SCALES } from '@/constants/theme';
 import { useAgency, useDriverServices } from '@/context/services';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatLongDate, getHourOfDay, MINUTE_MS } from '@/utils/time';
@@ -21,10 +22,10 @@ export function Greeting() {
   const nowMs = useNowMs(MINUTE_MS);
   return (
     <View>
-      <AppText variant="headline" role="heading">
+      <AppText variant="headline" role="heading" maxScale={1}>
         Good {getPartOfDay(getHourOfDay(nowMs, timezone))}, {getFirstName(driver.displayName)}
       </AppText>
-      <AppText color="textSecondary">
+      <AppText color="textSecondary" maxScale={TEXT_SCALES.large}>
         {name} · {formatLongDate(nowMs, timezone)}
       </AppText>
     </View>

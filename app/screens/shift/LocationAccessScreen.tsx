@@ -70,6 +70,7 @@ export function LocationAccessScreen({ navigation, route }: RootScreenProps<'Loc
     <ScreenFrame
       title="Location"
       onBack={returnToStartShift}
+      intro={<EmptyState isProminent {...EXPLANATIONS[access]} />}
       footer={
         <ButtonGroup>
           <Button label="Open settings" onPress={() => openLocationSettings(access)} />
@@ -77,7 +78,6 @@ export function LocationAccessScreen({ navigation, route }: RootScreenProps<'Loc
         </ButtonGroup>
       }
     >
-      <EmptyState isProminent {...EXPLANATIONS[access]} />
       {REASONS.map(({ icon, title, detail }) => (
         <View key={title} style={styles.reason}>
           <Icon name={icon} size={28} color="primary" />

@@ -8,32 +8,29 @@ import { useAgency } from '@/context/services';
 import { getFareTotal } from '@/services/counts/countTotals';
 import type { ShiftSummary } from '@/services/shift/shiftSummary';
 
-export function ShiftTotals({ summary }: { summary: ShiftSummary }) {
+export function ShiftFigures({ summary }: { summary: ShiftSummary }) {
   const figures = [
     { label: 'Trips', count: summary.tripCount },
     { label: 'Boardings', count: summary.boardingCount },
     { label: 'Reports', count: summary.reportCount },
   ];
   return (
-    <>
-      <View style={styles.figures}>
-        {figures.map(({ label, count }) => (
-          <Card key={label} accessible aria-label={`${label}: ${count}`} style={styles.figure}>
-            <AppText variant="hero" isNumeric maxScale={1}>
-              {count}
-            </AppText>
-            <AppText color="textSecondary" numberOfLines={1} maxScale={1}>
-              {label}
-            </AppText>
-          </Card>
-        ))}
-      </View>
-      <FareTotals summary={summary} />
-    </>
+    <View style={styles.figures}>
+      {figures.map(({ label, count }) => (
+        <Card key={label} accessible aria-label={`${label}: ${count}`} style={styles.figure}>
+          <AppText variant="hero" isNumeric maxScale={1}>
+            {count}
+          </AppText>
+          <AppText color="textSecondary" numberOfLines={1} maxScale={1}>
+            {label}
+          </AppText>
+        </Card>
+      ))}
+    </View>
   );
 }
 
-function FareTotals({ summary }: { summary: ShiftSummary }) {
+export function FareTotals({ summary }: { summary: ShiftSummary }) {
   const { fareTypes } = useAgency();
   const { fareCounts } = summary;
   const labels = new Map(fareTypes.map(({ code, label }) => [code, label]));

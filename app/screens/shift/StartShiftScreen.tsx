@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Vehicle } from '@/api/types';
 import type { RootScreenProps } from '@/app/routes';
@@ -15,6 +15,7 @@ import { TextField } from '@/components/TextField';
 import { presentSaveFailure } from '@/components/ToastHost';
 import { SPACING } from '@/constants/theme';
 import { useDriverServices } from '@/context/services';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { BlockChoice } from './BlockChoice';
 import { Greeting } from './Greeting';
@@ -25,6 +26,7 @@ import { VehicleTile } from './VehicleTile';
 
 export function StartShiftScreen({ navigation, route }: RootScreenProps<'StartShift'>) {
   const { shift } = useDriverServices();
+  const { isShort } = useWindowLayout();
   const vehicleChoice = useVehicleChoice();
   const blockChoice = useBlockChoice(route.params?.chosenBlock);
   const [isStarting, setIsStarting] = useState(false);
@@ -52,7 +54,7 @@ export function StartShiftScreen({ navigation, route }: RootScreenProps<'StartSh
   };
   const listHeader = (
     <>
-      <Greeting />
+      {!isShort && <Greeting />}
       <SectionHeading
         title="Vehicle"
         action={vehicleChoice.isCollapsible ? expandAction : undefined}
@@ -70,7 +72,7 @@ export function StartShiftScreen({ navigation, route }: RootScreenProps<'StartSh
       {vehicleChoice.optionCount === 0 && <VehicleListPlaceholder {...vehicleChoice} />}
     </>
   );
-  const listFooter = (
+  const blockSection = (
     <>
       <SectionHeading
         title="Block (optional)"
@@ -98,6 +100,14 @@ export function StartShiftScreen({ navigation, route }: RootScreenProps<'StartSh
         />
       }
       isScrollable={false}
+      intro={
+        isShort && (
+          <View>
+            <Greeting />
+            {blockSection}
+          </View>
+        )
+      }
       footer={
         <Button
           label={selectedOption ? 'Start shift' : 'Choose a vehicle'}
@@ -118,10 +128,10 @@ export function StartShiftScreen({ navigation, route }: RootScreenProps<'StartSh
           />
         )}
         ListHeaderComponent={listHeader}
-        ListFooterComponent={listFooter}
+        ListFooterComponent={isShort ? null : blockSection}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={isShort ? styles.shortList : styles.list}
       />
       {vehicleInUse && (
         <ConfirmationSheet
@@ -140,5 +150,6 @@ export function StartShiftScreen({ navigation, route }: RootScreenProps<'StartSh
 
 const styles = StyleSheet.create({
   list: { padding: SPACING.gutter },
+  shortList: { padding: SPACING.gutter, paddingTop: 0 },
   disclosure: { marginTop: SPACING.gutter },
 });

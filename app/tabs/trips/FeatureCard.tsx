@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING, TEXT_SCALES } from '@/constants/theme';
 import { FixedTheme, useAppTheme } from '@/context/theme';
 
 interface FeatureCardProps {
@@ -24,7 +24,7 @@ export function FeatureCard({ status, time, leading, title, detail, action }: Fe
   return (
     <View style={[styles.card, { backgroundColor: colors.banner }]}>
       <View style={styles.row}>
-        <AppText weight="semibold" color="onBannerAccent" style={styles.fill}>
+        <AppText weight="semibold" color="onBannerAccent" maxScale={1} style={styles.fill}>
           {status}
         </AppText>
         {time !== undefined && (
@@ -36,10 +36,18 @@ export function FeatureCard({ status, time, leading, title, detail, action }: Fe
       <View style={styles.row}>
         {leading}
         <View style={styles.fill}>
-          <AppText variant="title" color="onBanner" role="heading" numberOfLines={3}>
+          <AppText
+            variant="title"
+            color="onBanner"
+            role="heading"
+            numberOfLines={3}
+            maxScale={TEXT_SCALES.large}
+          >
             {title}
           </AppText>
-          <AppText color="onBannerSecondary">{detail}</AppText>
+          <AppText color="onBannerSecondary" maxScale={TEXT_SCALES.large}>
+            {detail}
+          </AppText>
         </View>
       </View>
       <FixedTheme name="night">

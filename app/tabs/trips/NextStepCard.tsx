@@ -12,7 +12,7 @@ import { formatCount } from '@/utils/text';
 import { formatDuration, formatTime, MINUTE_MS } from '@/utils/time';
 
 import { FeatureCard } from './FeatureCard';
-import type { TripList } from './tripList';
+import { getTripTitle, type TripList } from './tripList';
 import type { TripActions } from './useTripActions';
 
 const ICON_SIZE = 36;
@@ -49,7 +49,7 @@ export function NextStepCard({ tripList, nowMs, actions }: NextStepCardProps) {
         status="Before your first trip"
         leading={<Icon name="clipboard-check-outline" size={ICON_SIZE} color="onBannerAccent" />}
         title="Pre-trip inspection"
-        detail={`Check bus ${vehicle.fleetNumber} to unlock your trips.`}
+        detail={`Check bus ${vehicle.fleetNumber} to unlock trips.`}
         action={{
           label: 'Inspect bus',
           icon: 'arrow-right',
@@ -70,7 +70,7 @@ export function NextStepCard({ tripList, nowMs, actions }: NextStepCardProps) {
         status="No block on this shift"
         leading={<Icon name="routes" size={ICON_SIZE} color="onBannerAccent" />}
         title="Unscheduled service"
-        detail="Drive a free run, or choose a block to see its trips."
+        detail="Drive a free run, or choose a block."
         action={{
           label: 'Choose a block',
           icon: 'format-list-bulleted',
@@ -81,7 +81,7 @@ export function NextStepCard({ tripList, nowMs, actions }: NextStepCardProps) {
   }
   return (
     <FeatureCard
-      status={`${formatCount(doneCount, 'trip')} completed`}
+      status={`End of ${block.name}`}
       leading={<Icon name="flag-checkered" size={ICON_SIZE} color="onBannerAccent" />}
       title={doneCount === trips.length ? 'All trips done' : 'No more trips today'}
       detail="Inspect the bus, then end your shift."
@@ -110,7 +110,7 @@ function NextTripCard({
       status={`Next trip · ${describeDeparture(trip.startsAtMs - nowMs)}`}
       time={formatTime(trip.startsAtMs, timezone)}
       leading={<RouteBadge {...trip.route} />}
-      title={trip.headsign}
+      title={getTripTitle(trip)}
       detail={`From ${trip.originName} · ${formatCount(trip.stopCount, 'stop')}`}
       action={{ label: 'Start trip', icon: 'navigation', onPress: onStart }}
     />
@@ -134,7 +134,7 @@ function RunningTripCard({ run, onResume }: { run: ActiveRun; onResume(): void }
           <Icon name="map-marker-distance" size={ICON_SIZE} color="onBannerAccent" />
         )
       }
-      title={run.trip?.headsign ?? 'Free run'}
+      title={run.trip ? getTripTitle(run.trip) : 'Free run'}
       detail={
         nextStop
           ? `Next stop: ${nextStop.name}`

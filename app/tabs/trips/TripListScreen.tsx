@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -24,7 +24,6 @@ import { TripRow } from './TripRow';
 import { useTripActions, type TripActions } from './useTripActions';
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
-const MAX_TWO_PANE_WIDTH = 1100;
 
 function describeTracking(access: LocationAccess | null): string {
   if (access === 'foreground') return 'Tracking limited';
@@ -75,31 +74,26 @@ export function TripListScreen() {
       title={block?.name ?? 'Trips'}
       subtitle={`Bus ${vehicle.fleetNumber} · ${describeTracking(access)}`}
       isScrollable={false}
-      contentStyle={isLandscape && styles.panes}
-      hasFooterBorder={false}
-      footer={!isLandscape && <ShiftButtons actions={actions} />}
+      intro={isLandscape && nextStepCard}
+      footer={<ShiftButtons actions={actions} />}
     >
-      {isLandscape && (
-        <ScrollView style={styles.fill} contentContainerStyle={styles.sidePane}>
-          {nextStepCard}
-          <ShiftButtons actions={actions} />
-        </ScrollView>
-      )}
-      {(block || !isLandscape) && (
-        <View style={styles.fill}>
-          <FlashList
-            data={isShowingEarlier ? rows : currentRows}
-            keyExtractor={(row) => row.trip.id}
-            renderItem={({ item }) => (
-              <TripRow {...item} isLocked={isLocked} onPress={() => actions.selectRow(item)} />
-            )}
-            ListHeaderComponent={listHeader}
-            ListFooterComponent={block && <ScheduleFooter onChangeBlock={actions.openBlockList} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={isLandscape ? styles.sideList : styles.list}
-          />
-        </View>
-      )}
+      <FlashList
+        data={isShowingEarlier ? rows : currentRows}
+        keyExtractor={(row) => row.trip.id}
+        renderItem={({ item }) => (
+          <TripRow {...item} isLocked={isLocked} onPress={() => actions.selectRow(item)} />
+        )}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={
+          block ? (
+            <ScheduleFooter onChangeBlock={actions.openBlockList} />
+          ) : (
+            <EmptyState icon="calendar-blank-outline" tone="neutral" title="No scheduled trips" />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={isLandscape ? styles.sideList : styles.list}
+      />
       {actions.sheetProps && <ConfirmationSheet {...actions.sheetProps} />}
     </ScreenFrame>
   );
@@ -152,9 +146,6 @@ function ShiftButtons({ actions }: { actions: TripActions }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  panes: { maxWidth: MAX_TWO_PANE_WIDTH, flexDirection: 'row' },
-  sidePane: { gap: SPACING.md, padding: SPACING.gutter },
   list: { padding: SPACING.gutter },
   sideList: { paddingHorizontal: SPACING.gutter },
   scheduleFooter: { gap: SPACING.sm, paddingTop: SPACING.md },

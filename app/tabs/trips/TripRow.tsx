@@ -9,7 +9,7 @@ import { useAgency } from '@/context/services';
 import { useAppTheme } from '@/context/theme';
 import { formatTime } from '@/utils/time';
 
-import type { TripListRow } from './tripList';
+import { getTripTitle, type TripListRow } from './tripList';
 
 const TIME_COLUMN_WIDTH = 54;
 /** Below this window width, per unit of text scale, the chip goes under the headsign. */
@@ -53,8 +53,8 @@ export function TripRow({ trip, status, isLocked, onPress }: TripRowProps) {
       </AppText>
       <RouteBadge {...trip.route} isMuted={isMuted} />
       <View style={styles.text}>
-        <AppText weight="semibold" color={color} numberOfLines={2}>
-          {trip.headsign}
+        <AppText weight="semibold" color={color} numberOfLines={3}>
+          {getTripTitle(trip)}
         </AppText>
         {!isChipInline && <StatusChip {...chip} />}
       </View>

@@ -1,5 +1,6 @@
 import type { Block, TripRunRecord } from '@/api/types';
 import type { TripSummary } from '@/services/schedule/tripCache';
+import { isBadgeSized } from '@/utils/routeName';
 import { MINUTE_MS } from '@/utils/time';
 
 /** In a route's block another bus has probably taken a trip that left longer ago than this. */
@@ -27,6 +28,12 @@ interface TripListInput {
   nowMs: number;
   /** No trip can start. */
   isLocked: boolean;
+}
+
+/** The headsign, after the route's name where the badge can only abbreviate that. */
+export function getTripTitle({ route, headsign }: Pick<TripSummary, 'route' | 'headsign'>): string {
+  const isNameRedundant = isBadgeSized(route.shortName) || headsign.includes(route.shortName);
+  return isNameRedundant ? headsign : `${route.shortName} · ${headsign}`;
 }
 
 export function createTripList({

@@ -1,13 +1,13 @@
 import type { Page, Route } from '@playwright/test';
 
 import type { Vehicle } from '@/api/types';
+import { getButton } from '@/e2e/support/controls';
 
 import { expect, scene } from '../fixtures';
 
 const HOUR_MS = 3_600_000;
 
-const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
+const clickButton = (page: Page, name: string) => getButton(page, name).click();
 
 /** Holds matching requests, for a loading state. The returned function fails them. */
 async function stallRequests(page: Page, url: RegExp) {
