@@ -13,7 +13,7 @@ import { StepPreview } from './banner/StepPreview';
 import { TripNotices } from './banner/TripNotices';
 import { TurnBanner } from './banner/TurnBanner';
 import { RunTotals } from './counts/RunTotals';
-import { TripMap } from './map/TripMap';
+import { MAP_LOGO_HEIGHT, TripMap } from './map/TripMap';
 import { StopList } from './stops/StopList';
 import { TripHeading } from './stops/TripHeading';
 import { TripControls } from './TripControls';
@@ -60,7 +60,7 @@ export function LandscapeLayout({ run }: { run: ActiveRun }) {
           </View>
           <TripNotices />
         </View>
-        <UndoBars left={insets.left} bottom={insets.bottom + SPACING.md} />
+        <UndoBars left={insets.left} bottom={insets.bottom + MAP_LOGO_HEIGHT} />
       </View>
       <View
         style={[

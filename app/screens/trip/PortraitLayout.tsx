@@ -13,23 +13,23 @@ import type { ActiveRun } from '@/services/trip/tripRun';
 import { StepPreview } from './banner/StepPreview';
 import { TripNotices } from './banner/TripNotices';
 import { TurnBanner } from './banner/TurnBanner';
-import { TripMap } from './map/TripMap';
+import { MAP_LOGO_HEIGHT, TripMap } from './map/TripMap';
 import { PANEL_HANDLE_HEIGHT, StopPanel } from './stops/StopPanel';
 import { SUMMARY_ROW_HEIGHT } from './stops/StopRow';
 import { CURRENT_ROW_HEIGHTS } from './stops/StopSummary';
 import { TripControls } from './TripControls';
 import { UndoBars } from './UndoBars';
 
-/** In a shorter window, the collapsed panel shows only the current stop. */
-const MIN_HEIGHT_FOR_NEIGHBOR_STOPS = 720;
+/** In a shorter window the panel shows only the current stop, and expands over the whole map. */
+const MIN_TALL_WINDOW_HEIGHT = 720;
 /** The strip of map that stays visible above the expanded panel. */
-const MAP_STRIP_HEIGHT = 52;
+const MAP_STRIP_HEIGHT = 68;
 
 /** The turn banner, the map under its stop panel, and the controls, from top to bottom. */
 export function PortraitLayout({ run }: { run: ActiveRun }) {
   const { colors } = useAppTheme();
   const { width, height } = useWindowDimensions();
-  const { sosFrame, topBarHeight } = useWindowLayout();
+  const { sosFrame } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const hasMap = usePlatform().MapCanvas !== null;
   const [isListExpanded, setIsListExpanded] = useState(!hasMap);
@@ -37,22 +37,19 @@ export function PortraitLayout({ run }: { run: ActiveRun }) {
   const [mapHeight, setMapHeight] = useState(0);
   useReserveTop(bannerHeight);
 
-  const summaryHeight =
-    height >= MIN_HEIGHT_FOR_NEIGHBOR_STOPS
-      ? CURRENT_ROW_HEIGHTS.short + 2 * SUMMARY_ROW_HEIGHT
-      : CURRENT_ROW_HEIGHTS.tall;
+  const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
+  const summaryHeight = isTall
+    ? CURRENT_ROW_HEIGHTS.short + 2 * SUMMARY_ROW_HEIGHT
+    : CURRENT_ROW_HEIGHTS.tall;
   const panelHeight = run.trip ? PANEL_HANDLE_HEIGHT + summaryHeight : 0;
 
   return (
     <View style={[styles.screen, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
       <View
-        style={{
-          minHeight: insets.top + topBarHeight,
-          paddingTop: insets.top,
-          backgroundColor: colors.banner,
-        }}
+        style={{ backgroundColor: colors.banner }}
         onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
       >
+        <View style={{ height: insets.top }} />
         <TurnBanner run={run} width={width} headlineEndInset={sosFrame.width + SPACING.xs} />
       </View>
       <StatusBanners />
@@ -72,12 +69,17 @@ export function PortraitLayout({ run }: { run: ActiveRun }) {
             run={run}
             width={width}
             collapsedHeight={panelHeight}
-            expandedHeight={Math.max(panelHeight, mapHeight - MAP_STRIP_HEIGHT)}
+            expandedHeight={Math.max(
+              panelHeight,
+              mapHeight - (isTall ? MAP_STRIP_HEIGHT : SPACING.sm),
+            )}
             isExpanded={isListExpanded}
             onExpandedChange={setIsListExpanded}
           />
         )}
-        <UndoBars bottom={isListExpanded && run.trip ? 0 : panelHeight + SPACING.sm} />
+        <UndoBars
+          bottom={isListExpanded && run.trip ? SPACING.sm : panelHeight + MAP_LOGO_HEIGHT}
+        />
       </View>
       <TripControls run={run} />
     </View>

@@ -7,6 +7,9 @@ import { DEPARTURE_MS, renderTripRun, type TripRunFixture } from '@/dev/fakes/tr
 
 import { AUTO_RECENTER_DELAY_MS } from './map/useCameraMode';
 
+// The first render loads much of React Native.
+jest.setTimeout(30_000);
+
 let fixture: TripRunFixture;
 
 function pressButton(name: string | RegExp) {

@@ -1,7 +1,7 @@
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/theme';
 
 /** The mean advance of Inter Bold in place names, rounded up, as a fraction of the font size. */
-const CHARACTER_WIDTH_EM = 0.56;
+const CHARACTER_WIDTH_EM = 0.54;
 
 /**
  * Estimates the width of one line, in dp. Layouts are chosen from this instead of a measurement, so

@@ -3,13 +3,21 @@ import type { Page } from '@playwright/test';
 import { expect, scene } from '../fixtures';
 
 /** Long enough for the camera to arrive and for the labels to be placed. */
-const MAP = { settleMs: 2500 };
+const MAP = { settleMs: 1500 };
 const MAIN_MAP = { ...MAP, isMainScreen: true };
+const LAYOUT_SETTLE_MS = 500;
 /** Route 4, which ends at a stop with a 40-character name. */
 const LONG_NAME_BLOCK_ID = '4A';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** A rotation resets the camera. */
+async function openOverview(page: Page) {
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  const button = page.getByRole('button', { name: 'Route overview', exact: true });
+  if (await button.isVisible()) await button.click();
 }
 
 scene('trip at stops', async ({ page, driver, device, capture }) => {
@@ -59,9 +67,7 @@ scene('trip guidance', async ({ page, driver, device, capture }) => {
   await device.driveToManeuver(['roundabout_counterclockwise'], 90);
   await capture('trip-roundabout', MAIN_MAP);
 
-  await pressButton(page, 'Route overview');
-  await capture('trip-overview', MAIN_MAP);
-  await pressButton(page, 'Recenter');
+  await capture('trip-overview', { ...MAIN_MAP, prepareState: () => openOverview(page) });
 
   await capture('trip-recenter', {
     ...MAP,
@@ -80,8 +86,7 @@ scene('trip controls', async ({ page, driver, device, dispatcher, capture }) => 
   await device.driveToStop(2);
   await device.driveDistance(80);
   await pressButton(page, 'Stop list');
-  await pressButton(page, 'Skip stop');
-  await capture('trip-stop-undo', { settleMs: 300 });
+  await capture('trip-stop-undo', { prepareState: () => pressButton(page, 'Skip stop') });
   await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
   await capture('trip-stop-list', { ...MAIN_MAP, prepareState: () => openStopList(page) });
   await page.reload();
@@ -111,6 +116,7 @@ scene('trip controls', async ({ page, driver, device, dispatcher, capture }) => 
 
 /** The panel is collapsed again after a rotation, and absent in landscape. */
 async function openStopList(page: Page) {
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
   const handle = page.getByRole('button', { name: 'Stop list', exact: true, expanded: false });
   if (await handle.isVisible()) await handle.click();
 }

@@ -88,6 +88,7 @@ function ManeuverBanner(props: { step: Step; distanceM: number; frame: BannerFra
         color="onBanner"
         numberOfLines={2}
         maxScale={isShortName ? undefined : TEXT_SCALES.large}
+        style={!isShortName && styles.smallLine}
       >
         {street}
       </AppText>
@@ -130,6 +131,7 @@ function StatusBanner({ icon, title, detail, frame }: StatusBannerProps) {
       <AppText
         variant={isTablet ? 'bodyLarge' : 'body'}
         color="onBannerSecondary"
+        style={styles.smallLine}
         numberOfLines={2}
         maxScale={TEXT_SCALES.large}
       >
@@ -176,6 +178,8 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   headline: { justifyContent: 'flex-end' },
   secondLine: { minHeight: 30 },
+  // Smaller text has less space above it, and would touch SOS.
+  smallLine: { marginTop: SPACING.xs },
   tabletDistance: { fontSize: 52, lineHeight: 60 },
   statusIcon: {
     alignItems: 'center',

@@ -24,7 +24,7 @@ function createStatus(icon: IconName, title: string, detail: string): BannerCont
 export function selectBannerContent(input: BannerInput): BannerContent {
   const { run, guidance, gpsSignal, isOffRoute, hasReachedLastStop } = input;
   if (hasReachedLastStop) {
-    return createStatus('flag-checkered', 'Last stop', 'Check the bus, then end the trip.');
+    return createStatus('flag-checkered', 'Last stop', 'End the trip when ready.');
   }
   if (gpsSignal === 'waiting') {
     return createStatus('crosshairs-question', 'Waiting for GPS', 'Counts and SOS still work.');
@@ -34,13 +34,13 @@ export function selectBannerContent(input: BannerInput): BannerContent {
     return { kind: 'maneuver', step: guidance.step, distanceM: guidance.distanceToStepM };
   }
   if (guidance.mode === 'rerouting') {
-    return createStatus('routes', 'Rerouting…', 'Finding a way to the next stop.');
+    return createStatus('routes', 'Rerouting…', 'Heading for the next stop.');
   }
   if (isOffRoute) {
-    return createStatus('map-marker-alert', 'Off route', 'No directions. Use the map to rejoin.');
+    return createStatus('map-marker-alert', 'Off route', 'No directions. Use the map.');
   }
   if (guidance.mode === 'idle') {
-    return createStatus('crosshairs-question', 'Locating bus', 'Directions start in a moment.');
+    return createStatus('crosshairs-question', 'Locating bus', 'Directions start shortly.');
   }
-  return createStatus('sign-direction-remove', 'No directions', 'Follow the map and the stops.');
+  return createStatus('sign-direction-remove', 'No directions', 'Follow the map and stops.');
 }

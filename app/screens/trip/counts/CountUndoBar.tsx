@@ -1,3 +1,4 @@
+import type { ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { CountEventRecord, FareType } from '@/api/types';
@@ -6,7 +7,7 @@ import { UNDO_WINDOW_MS } from '@/constants/timing';
 import { useAgency, useDriverServices } from '@/context/services';
 
 /** Offers to undo the last Board, Alight or fare tap, while that is possible. */
-export function CountUndoBar() {
+export function CountUndoBar({ style }: { style?: ViewStyle }) {
   const { counts } = useDriverServices();
   const { fareTypes } = useAgency();
   const event = useStore(counts.store, (state) => state.undoableCount);
@@ -18,6 +19,7 @@ export function CountUndoBar() {
       message={describeCount(event, fareTypes)}
       durationMs={UNDO_WINDOW_MS}
       onUndo={counts.undoLastCount}
+      style={style}
     />
   );
 }

@@ -22,7 +22,7 @@ const FARE_ICONS: Record<string, IconName> = {
 };
 
 export function FareSheet(props: { isOpen: boolean; onClose(): void }) {
-  const { colors } = useAppTheme();
+  const { colors, textScale } = useAppTheme();
   const { fareTypes } = useAgency();
   const { counts } = useDriverServices();
   const fareTotal = useStore(counts.store, getFareTotal);
@@ -43,13 +43,16 @@ export function FareSheet(props: { isOpen: boolean; onClose(): void }) {
         ))}
       </View>
       {/* The undo bar's room is always kept, so that no tile moves under the driver's finger. */}
-      <View style={[styles.undoSlot, { backgroundColor: colors.surface }]}>
+      <View
+        style={[
+          styles.undoSlot,
+          { height: TARGET_SIZES.button * textScale, backgroundColor: colors.surface },
+        ]}
+      >
         <AppText color="textSecondary" align="center">
           Each tap adds one fare.
         </AppText>
-        <View style={StyleSheet.absoluteFill}>
-          <CountUndoBar />
-        </View>
+        <CountUndoBar style={StyleSheet.absoluteFill} />
       </View>
     </Sheet>
   );
@@ -102,5 +105,5 @@ const styles = StyleSheet.create({
   },
   shortTile: { flexBasis: '20%', minHeight: 0, paddingVertical: SPACING.sm },
   tileTop: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  undoSlot: { height: TARGET_SIZES.button, justifyContent: 'center', borderRadius: RADII.card },
+  undoSlot: { justifyContent: 'center', borderRadius: RADII.card },
 });

@@ -18,13 +18,18 @@ interface MapControlsProps {
 
 export function MapControls({ isOverview, onToggleOverview }: MapControlsProps) {
   const navigation = useNavigation();
+  const { colors } = useAppTheme();
   const { preferences } = useDriverServices();
   const isVoiceEnabled = useStore(preferences.store, (state) => state.isVoiceEnabled);
+
+  // At night a shadow alone does not separate a button from the map.
+  const buttonStyle = [styles.outlined, { borderColor: colors.border }];
 
   return (
     <View style={styles.column}>
       <IconButton
         variant="floating"
+        style={buttonStyle}
         icon={isVoiceEnabled ? 'volume-high' : 'volume-off'}
         color={isVoiceEnabled ? 'text' : 'error'}
         label={isVoiceEnabled ? 'Mute voice' : 'Unmute voice'}
@@ -33,6 +38,7 @@ export function MapControls({ isOverview, onToggleOverview }: MapControlsProps) 
       {onToggleOverview && (
         <IconButton
           variant="floating"
+          style={buttonStyle}
           icon={isOverview ? 'navigation' : 'map-marker-path'}
           color={isOverview ? 'primary' : 'text'}
           label={isOverview ? 'Close route overview' : 'Route overview'}
@@ -41,6 +47,7 @@ export function MapControls({ isOverview, onToggleOverview }: MapControlsProps) 
       )}
       <IconButton
         variant="floating"
+        style={buttonStyle}
         icon="menu"
         label="Trip list and settings"
         onPress={() => navigation.goBack()}
@@ -55,7 +62,11 @@ export function RecenterButton({ onPress }: { onPress(): void }) {
     <PressTarget
       aria-label="Recenter"
       onPress={onPress}
-      style={[styles.recenter, { backgroundColor: colors.card }]}
+      style={[
+        styles.recenter,
+        styles.outlined,
+        { backgroundColor: colors.card, borderColor: colors.border },
+      ]}
     >
       <Icon name="navigation" color="primary" />
       <AppText weight="bold" color="primary">
@@ -67,6 +78,7 @@ export function RecenterButton({ onPress }: { onPress(): void }) {
 
 const styles = StyleSheet.create({
   column: { position: 'absolute', top: SPACING.md, right: SPACING.md, gap: SPACING.sm },
+  outlined: { borderWidth: 1 },
   recenter: {
     height: TARGET_SIZES.minimum,
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
-import { COLORS, FLOATING_SHADOW, SPACING } from '@/constants/theme';
+import { COLORS, FLOATING_SHADOW } from '@/constants/theme';
 import { useAgency, useDriverServices } from '@/context/services';
 import { useAppTheme } from '@/context/theme';
 import { convertSpeedLimit, formatSpeed } from '@/utils/units';
@@ -37,7 +37,10 @@ export function SpeedIndicator() {
       style={[
         styles.pill,
         units === 'imperial' && styles.squarePill,
-        { backgroundColor: isSpeeding ? colors.sos : colors.card },
+        {
+          backgroundColor: isSpeeding ? colors.errorContainer : colors.card,
+          borderColor: isSpeeding ? colors.error : colors.border,
+        },
       ]}
     >
       {speedLimit !== null && (
@@ -48,16 +51,16 @@ export function SpeedIndicator() {
         </View>
       )}
       <View style={styles.speed}>
-        <AppText variant="title" color={isSpeeding ? 'onEmergency' : 'text'} isNumeric maxScale={1}>
+        <AppText variant="title" color={isSpeeding ? 'error' : 'text'} isNumeric maxScale={1}>
           {speed.value}
         </AppText>
         <AppText
           variant="small"
-          color={isSpeeding ? 'onEmergency' : 'textSecondary'}
+          color={isSpeeding ? 'error' : 'textSecondary'}
           maxScale={1}
           style={styles.unit}
         >
-          {speed.unit}
+          {isSpeeding ? 'Over' : speed.unit}
         </AppText>
       </View>
     </View>
@@ -67,7 +70,8 @@ export function SpeedIndicator() {
 const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
-    padding: SPACING.xs,
+    padding: 3,
+    borderWidth: 1,
     borderRadius: SIGN_SIZE,
     boxShadow: FLOATING_SHADOW,
   },

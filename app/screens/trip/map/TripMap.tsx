@@ -16,8 +16,8 @@ import { MapScene } from './MapScene';
 import { SpeedIndicator } from './SpeedIndicator';
 import { useCameraMode } from './useCameraMode';
 
-/** Leaves room under the speed for the renderer's logo. */
-const LOGO_HEIGHT = 32;
+/** The strip along the map's bottom edge that holds the renderer's logo and the data credit. */
+export const MAP_LOGO_HEIGHT = 32;
 
 interface TripMapProps {
   run: ActiveRun;
@@ -109,7 +109,7 @@ function MapUnavailable(insets: { top: number; bottom: number }) {
 const styles = StyleSheet.create({
   map: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   overlay: { position: 'absolute', right: 0, pointerEvents: 'box-none' },
-  bottomLeft: { position: 'absolute', left: SPACING.md, bottom: LOGO_HEIGHT },
+  bottomLeft: { position: 'absolute', left: SPACING.md, bottom: MAP_LOGO_HEIGHT },
   credit: {
     position: 'absolute',
     right: SPACING.md,

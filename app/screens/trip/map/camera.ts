@@ -13,6 +13,9 @@ const METERS_PER_DP_AT_ZOOM_0 = 78_271.517;
 const CLOSE_METERS_PER_DP = 0.6;
 const FAR_METERS_PER_DP = 1.6;
 const FAR_SPEED_MPS = 25;
+/** A taller map is magnified, because a tablet is mounted further from the driver. */
+const PHONE_MAP_HEIGHT = 500;
+const MAX_MAGNIFICATION = 1.5;
 /** The camera closes in between these distances from a turn. */
 const TURN_APPROACH_M = { start: 250, end: 60 };
 
@@ -53,11 +56,12 @@ export function createFollowCamera(target: FollowTarget, viewport: MapViewport):
   const { start, end } = TURN_APPROACH_M;
   const turnRatio = clampValue(((distanceToTurnM ?? start) - end) / (start - end), 0, 1);
   const scale = interpolateValue(CLOSE_METERS_PER_DP, FAR_METERS_PER_DP, speedRatio * turnRatio);
+  const magnification = clampValue(viewport.height / PHONE_MAP_HEIGHT, 1, MAX_MAGNIFICATION);
   const centerOffset = 2 * getVehicleTop(viewport) - viewport.height;
 
   return {
     center: [pose.point[1], pose.point[0]],
-    zoom: getZoomForScale(scale, pose.point[0]),
+    zoom: getZoomForScale(scale / magnification, pose.point[0]),
     bearing: pose.bearing,
     pitch: PITCH_DEGREES,
     padding: {

@@ -24,9 +24,9 @@ const MAX_STOP_SNAP_M = 30;
 const TURN_SHAFT_DP = { before: 42, after: 30 };
 /** Outlines are `[right, forward]` offsets in dp. */
 const TURN_HEAD_OUTLINE: Outline = [
-  [-12, 0],
-  [0, 20],
-  [12, 0],
+  [-15, 0],
+  [0, 22],
+  [15, 0],
 ];
 const CHEVRON_OUTLINE: Outline = [
   [0, 11],
@@ -76,11 +76,11 @@ export function createStopFeatures(run: ScheduledRun, nextStopIndex: number): Fe
   return collectFeatures(features);
 }
 
-/** The arrow is geometry on the ground, so it is sized for `zoom`. */
-export function createTurnArrowFeatures(path: Path, turnM: number, zoom: number) {
+/** The arrow spans `turnM` to `exitM`. It is geometry on the ground, so it is sized for `zoom`. */
+export function createTurnArrowFeatures(path: Path, turnM: number, exitM: number, zoom: number) {
   const metersPerDp = getMetersPerDp(zoom, getPointAt(path, turnM)[0]);
   const startM = turnM - TURN_SHAFT_DP.before * metersPerDp;
-  const endM = Math.min(path.lengthM, turnM + TURN_SHAFT_DP.after * metersPerDp);
+  const endM = Math.min(path.lengthM, exitM + TURN_SHAFT_DP.after * metersPerDp);
   const point = getPointAt(path, endM);
   const bearing = getBearing(getPointAt(path, endM - 4 * metersPerDp), point);
   return collectFeatures([

@@ -94,7 +94,7 @@ export function createStopLayers(colors: MapColors): MapLayer[] {
         }),
       },
     },
-    { ...createStopLabelLayer('upcoming', 13, colors), minzoom: 13 },
+    { ...createStopLabelLayer('upcoming', 13, colors), minzoom: 14.5 },
     createStopLabelLayer('next', 15, colors),
   ];
 }
@@ -109,9 +109,9 @@ function createStopLabelLayer(kind: string, textSize: number, colors: MapColors)
     layout: {
       'text-field': ['get', 'name'],
       'text-size': textSize,
-      'text-anchor': 'left',
+      'text-anchor': 'bottom-left',
       'text-justify': 'left',
-      'text-offset': [1.2, 0],
+      'text-offset': kind === 'next' ? [1.4, -0.9] : [0.8, -0.5],
       'text-max-width': 9,
     },
     paint: {

@@ -35,6 +35,7 @@ export function useMapSources(
   const sectionIndex = getSectionIndex(drivenM);
   const turnPath = turn?.path;
   const turnM = turn?.distanceAlongM ?? 0;
+  const exitM = turnM + (turn?.lengthM ?? 0);
   const vehiclePose = useAnimatedPose(isFollowing ? null : pose);
 
   const farRoute = useMemo(
@@ -50,8 +51,8 @@ export function useMapSources(
     [reroutePath],
   );
   const turnArrow = useMemo(
-    () => (turnPath ? createTurnArrowFeatures(turnPath, turnM, zoom) : NO_FEATURES),
-    [turnPath, turnM, zoom],
+    () => (turnPath ? createTurnArrowFeatures(turnPath, turnM, exitM, zoom) : NO_FEATURES),
+    [turnPath, turnM, exitM, zoom],
   );
   const stops = useMemo(
     () => (run.trip ? createStopFeatures(run, nextStopIndex) : NO_FEATURES),

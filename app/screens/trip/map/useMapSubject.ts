@@ -2,11 +2,24 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useDriverServices } from '@/context/services';
+import type { GuidanceState } from '@/services/guidance';
 import type { ActiveRun } from '@/services/trip/tripRun';
 import type { Path } from '@/utils/geometry';
 
 import { useGuidance } from '../useTripRun';
 import { getDistancePerFixM, predictPose, type VehiclePose } from './vehiclePose';
+
+/** A roundabout step ends at its exit, unless the roundabout is too small to have an exit step. */
+const MAX_ROUNDABOUT_LENGTH_M = 200;
+
+interface Turn {
+  path: Path;
+  distanceAlongM: number;
+  /** From the entry to the exit of a roundabout; 0 for other turns. */
+  lengthM: number;
+  /** From the vehicle to the turn. */
+  remainingM: number;
+}
 
 /** What the map shows at one moment. Objects keep their identity while unchanged. */
 export interface MapSubject {
@@ -18,7 +31,7 @@ export interface MapSubject {
   drivenM: number;
   nextStopIndex: number;
   reroutePath: Path | null;
-  turn: { path: Path; distanceAlongM: number; remainingM: number } | null;
+  turn: Turn | null;
 }
 
 export function useMapSubject(run: ActiveRun): MapSubject {
@@ -34,18 +47,10 @@ export function useMapSubject(run: ActiveRun): MapSubject {
   const path = reroute?.path ?? routePath;
   const distanceAlongM = (reroute ?? tracker)?.distanceAlongM ?? 0;
 
-  const prediction = useMemo(
-    () => fix && predictPose(fix, path && { path, distanceAlongM }),
-    [fix, path, distanceAlongM],
-  );
-  const [lastBearing, setLastBearing] = useState(0);
-  const bearing = prediction?.bearing ?? lastBearing;
-  if (bearing !== lastBearing) setLastBearing(bearing);
-  const pose = useMemo(() => prediction && { ...prediction, bearing }, [prediction, bearing]);
+  const pose = usePose(fix && predictPose(fix, path && { path, distanceAlongM }));
 
   // Halfway through the coming movement, the color boundary stays hidden under the vehicle marker.
   const boundaryLeadM = fix && routePath ? getDistancePerFixM(fix) / 2 : 0;
-  const hasTurn = 'step' in guidance && !['depart', 'arrive'].includes(guidance.step.maneuver);
 
   return {
     run,
@@ -54,12 +59,28 @@ export function useMapSubject(run: ActiveRun): MapSubject {
     drivenM: (tracker?.distanceAlongM ?? 0) + boundaryLeadM,
     nextStopIndex: tracker?.nextStopIndex ?? 0,
     reroutePath: reroute?.path ?? null,
-    turn: hasTurn
-      ? {
-          path: guidance.path,
-          distanceAlongM: guidance.stepDistanceAlongM,
-          remainingM: guidance.distanceToStepM,
-        }
-      : null,
+    turn: getTurn(guidance),
   };
+}
+
+/** Keeps the last known bearing, and the pose's identity while the vehicle stands still. */
+function usePose(prediction: ReturnType<typeof predictPose> | null): VehiclePose | null {
+  const [lastBearing, setLastBearing] = useState(0);
+  const bearing = prediction?.bearing ?? lastBearing;
+  if (bearing !== lastBearing) setLastBearing(bearing);
+  const [lat, lon] = prediction?.point ?? [];
+
+  return useMemo(
+    () => (lat === undefined || lon === undefined ? null : { point: [lat, lon], bearing }),
+    [lat, lon, bearing],
+  );
+}
+
+function getTurn(guidance: GuidanceState): Turn | null {
+  if (!('step' in guidance)) return null;
+  const { step, path, stepDistanceAlongM, distanceToStepM } = guidance;
+  if (step.maneuver === 'depart' || step.maneuver === 'arrive') return null;
+  const isRoundabout = step.roundaboutExit !== null && step.maneuver !== 'roundabout_exit';
+  const lengthM = isRoundabout && step.distanceM <= MAX_ROUNDABOUT_LENGTH_M ? step.distanceM : 0;
+  return { path, distanceAlongM: stepDistanceAlongM, lengthM, remainingM: distanceToStepM };
 }

@@ -9,17 +9,23 @@ import { SPACING, TEXT_SCALES } from '@/constants/theme';
 import { useAgency, useDriverServices } from '@/context/services';
 import { useAppTheme } from '@/context/theme';
 import { useNowMs } from '@/hooks/useNowMs';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getScheduleStatus } from '@/services/trip/stopProgress';
 import type { ScheduledRun } from '@/services/trip/tripRun';
 import { SECOND_MS } from '@/utils/time';
 
 import { estimateTextWidth } from '../textFit';
 import { useGuidance } from '../useTripRun';
-import { describeCurrentStop, describeSchedule, getDistanceToNextStopM } from './stopLabels';
+import {
+  describeCurrentStop,
+  describeSchedule,
+  getDistanceToNextStopM,
+  getDueInstant,
+} from './stopLabels';
 import { RAIL_WIDTH, StopRail } from './StopRail';
 
 const ROW_MARGINS = 2 * SPACING.gutter + RAIL_WIDTH + 2 * SPACING.sm;
-const BUTTON_WIDTH = 104;
+const BUTTON_PADDING = 2 * SPACING.md;
 
 interface CurrentStopRowProps {
   run: ScheduledRun;
@@ -33,7 +39,9 @@ interface CurrentStopRowProps {
 export function CurrentStopRow({ run, stopIndex, width, onOpenList }: CurrentStopRowProps) {
   const { trip } = useDriverServices();
   const agency = useAgency();
-  const textScale = Math.min(useAppTheme().textScale, TEXT_SCALES.large);
+  const { isLandscape } = useWindowLayout();
+  const fullTextScale = useAppTheme().textScale;
+  const textScale = Math.min(fullTextScale, TEXT_SCALES.large);
   const tracker = useStore(trip.store, (state) => state.tracker);
   const guidance = useGuidance();
   const nowMs = useNowMs(SECOND_MS);
@@ -45,19 +53,27 @@ export function CurrentStopRow({ run, stopIndex, width, onOpenList }: CurrentSto
   const isAtStop = visit.arrivedAtMs !== null;
   const schedule = getScheduleStatus(run.trip, tracker, nowMs);
   const distanceM = getDistanceToNextStopM(run.route, tracker, guidance);
-  const detail = describeCurrentStop({ stop, visit, distanceM, schedule }, agency);
+  const dueAt = getDueInstant(stop, isLast);
+  const detail = describeCurrentStop({ dueAt, visit, distanceM, schedule }, agency);
 
   const canEndTrip = isLast && isAtStop;
   const canSkip = !isLast && (!onOpenList || tracker.status === 'off_route');
-  const hasButton = canEndTrip || canSkip;
-  const chip = describeSchedule(schedule, agency.timezone);
+  const skipLabel = isAtStop ? 'Depart' : isLandscape ? 'Skip' : 'Skip stop';
+  const buttonLabel = canEndTrip ? 'End trip' : canSkip ? skipLabel : null;
+  const buttonWidth = buttonLabel
+    ? estimateTextWidth(buttonLabel, 'body', fullTextScale) + BUTTON_PADDING
+    : 0;
+
+  // In landscape this row is the only view of the schedule, so it shows both button and chip.
+  const chip =
+    !buttonLabel || (isLandscape && canSkip) ? describeSchedule(schedule, agency.timezone) : null;
   const chipWidth = chip ? estimateTextWidth(chip.label, 'subtitle', textScale) + SPACING.lg : 0;
 
   // The chip is beside the text if the name and the detail fit next to it, and otherwise under it.
-  const textWidth = width - ROW_MARGINS - (hasButton ? BUTTON_WIDTH * textScale : 0);
+  const textWidth = width - ROW_MARGINS - buttonWidth;
   const nameWidth = estimateTextWidth(stop.name, 'titleLarge', textScale);
   const detailWidth = estimateTextWidth(detail, 'caption', textScale);
-  const isChipBeside = !hasButton && Math.max(nameWidth, detailWidth) + chipWidth <= textWidth;
+  const isChipBeside = Math.max(nameWidth, detailWidth) + chipWidth <= textWidth;
 
   return (
     <View style={styles.row}>
@@ -82,7 +98,7 @@ export function CurrentStopRow({ run, stopIndex, width, onOpenList }: CurrentSto
             <AppText color="textSecondary" isNumeric maxScale={textScale}>
               {detail}
             </AppText>
-            {chip && !isChipBeside && !(hasButton && onOpenList) && <StatusChip {...chip} />}
+            {chip && !isChipBeside && <StatusChip {...chip} />}
           </View>
         </View>
         {chip && isChipBeside && <StatusChip {...chip} isLarge />}
@@ -90,7 +106,7 @@ export function CurrentStopRow({ run, stopIndex, width, onOpenList }: CurrentSto
       {canEndTrip && <Button label="End trip" isCompact onPress={() => void trip.endTrip()} />}
       {canSkip && (
         <Button
-          label={isAtStop ? 'Depart' : 'Skip stop'}
+          label={skipLabel}
           variant="outlined"
           isCompact
           onPress={() => void trip.skipStop()}
@@ -120,7 +136,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.xs,
+    columnGap: SPACING.sm,
   },
 });

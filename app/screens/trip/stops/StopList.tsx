@@ -1,11 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { StopTime } from '@/api/types';
-import { AppText } from '@/components/AppText';
-import { SPACING } from '@/constants/theme';
+import { useAppTheme } from '@/context/theme';
 import type { ScheduledRun } from '@/services/trip/tripRun';
 
 import { useCurrentStopIndex } from '../useTripRun';
@@ -21,27 +20,32 @@ interface StopListProps {
 
 /** Every stop of the trip. It scrolls along as the bus leaves each one. */
 export const StopList = memo(function StopList({ run, width, passedRowCount }: StopListProps) {
+  const { colors } = useAppTheme();
   const listRef = useRef<FlashListRef<StopTime>>(null);
   const isMotionReduced = useReducedMotion();
   const currentIndex = useCurrentStopIndex();
   const topIndex = Math.max(0, currentIndex - passedRowCount);
-  const scrolledIndexRef = useRef(topIndex);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [height, setHeight] = useState(0);
 
+  // `initialScrollIndex` relies on estimated row heights, and misses when the rows differ.
   useEffect(() => {
-    if (scrolledIndexRef.current === topIndex) return;
-    scrolledIndexRef.current = topIndex;
+    if (!isLoaded) return;
     void listRef.current?.scrollToIndex({ index: topIndex, animated: !isMotionReduced });
-  }, [topIndex, isMotionReduced]);
+  }, [isLoaded, topIndex, height, isMotionReduced]);
 
   return (
-    <View testID="stop-list" style={styles.list}>
+    <View
+      testID="stop-list"
+      style={[styles.list, { borderColor: colors.border }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <FlashList
         ref={listRef}
         data={run.trip.stopTimes}
         extraData={currentIndex}
-        initialScrollIndex={topIndex}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={(stop) => String(stop.seq)}
+        onLoad={() => setIsLoaded(true)}
         renderItem={({ index }) =>
           index === currentIndex ? (
             <CurrentStopRow run={run} stopIndex={index} width={width} />
@@ -49,17 +53,15 @@ export const StopList = memo(function StopList({ run, width, passedRowCount }: S
             <StopRow run={run} stopIndex={index} />
           )
         }
-        ListFooterComponent={
-          <AppText variant="caption" color="textSecondary" align="center" style={styles.hint}>
-            Tap a stop to mark it as arrived.
-          </AppText>
-        }
       />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
-  hint: { padding: SPACING.md },
+  list: {
+    flex: 1,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
 });

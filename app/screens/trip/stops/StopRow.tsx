@@ -9,7 +9,7 @@ import { SPACING, TARGET_SIZES, TEXT_SCALES } from '@/constants/theme';
 import { useAgency, useDriverServices } from '@/context/services';
 import type { ScheduledRun } from '@/services/trip/tripRun';
 
-import { describeStopTime } from './stopLabels';
+import { describeStopTime, getDueInstant } from './stopLabels';
 import { StopRail } from './StopRail';
 
 export const SUMMARY_ROW_HEIGHT = 32;
@@ -32,14 +32,15 @@ export const StopRow = memo(function StopRow({ run, stopIndex, isSummary = false
 
   const isPassed = visit.departedAtMs !== null;
   const isTimepoint = stop.isTimepoint && !isPassed && !isSummary;
-  const time = describeStopTime(stop, visit, timezone);
+  const isLast = stopIndex === stopTimes.length - 1;
+  const time = describeStopTime(getDueInstant(stop, isLast), visit, timezone);
   const maxScale = isSummary ? TEXT_SCALES.large : undefined;
   const content = (
     <>
       <StopRail
         phase={isPassed ? 'passed' : 'upcoming'}
         isFirst={stopIndex === 0}
-        isLast={stopIndex === stopTimes.length - 1}
+        isLast={isLast}
       />
       <View style={[styles.text, !isSummary && styles.listText]}>
         <AppText
@@ -80,8 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingLeft: SPACING.gutter,
-    paddingRight: SPACING.gutter,
+    paddingHorizontal: SPACING.gutter,
   },
   summaryRow: { height: SUMMARY_ROW_HEIGHT },
   listRow: { minHeight: TARGET_SIZES.minimum },

@@ -34,15 +34,20 @@ function formatCountdown(remainingMs: number): string {
   return formatDuration(remainingMs);
 }
 
+/** The scheduled departure or, at the last stop, the scheduled arrival. */
+export function getDueInstant(stop: StopTime, isLast: boolean): string {
+  return isLast ? stop.arrival : stop.departure;
+}
+
 /** The recorded times of a passed stop, or the scheduled time of one still ahead. */
-export function describeStopTime(stop: StopTime, visit: StopVisit, timeZone: string): string {
-  if (visit.departedAtMs === null) return formatTime(stop.departure, timeZone);
+export function describeStopTime(dueAt: string, visit: StopVisit, timeZone: string): string {
+  if (visit.departedAtMs === null) return formatTime(dueAt, timeZone);
   if (visit.arrivedAtMs === null) return 'Skipped';
   return `${formatTime(visit.arrivedAtMs, timeZone)} – ${formatTime(visit.departedAtMs, timeZone)}`;
 }
 
 interface CurrentStop {
-  stop: StopTime;
+  dueAt: string;
   visit: StopVisit;
   /** Null without a position. */
   distanceM: number | null;
@@ -51,8 +56,8 @@ interface CurrentStop {
 
 /** The line under the current stop's name. */
 export function describeCurrentStop(current: CurrentStop, { timezone, units }: Agency): string {
-  const { stop, visit, distanceM, schedule } = current;
-  const dueTime = formatTime(stop.departure, timezone);
+  const { dueAt, visit, distanceM, schedule } = current;
+  const dueTime = formatTime(dueAt, timezone);
   if (visit.arrivedAtMs !== null) {
     if (schedule.kind === 'countdown') return `Departs ${dueTime}`;
     return `Arrived ${formatTime(visit.arrivedAtMs, timezone)}`;
