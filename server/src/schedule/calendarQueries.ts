@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../database/database.js';
 import { getCurrentServiceDays, getServiceDay, type ServiceDay } from './serviceDays.js';
-import { calendarExceptions, calendars, feeds } from './tables.js';
+import { blockServices, calendarExceptions, calendars, feeds } from './tables.js';
 
 /** One service date, or whatever is current at an instant. */
 export type ServicePeriod = { date: string } | { nowMs: number };
@@ -12,11 +12,13 @@ export async function listServiceDays(
   transaction: Transaction,
   period: ServicePeriod,
 ): Promise<ServiceDay[]> {
-  const [feed] = await transaction.select({ timezone: feeds.timezone }).from(feeds);
+  const lastEndS = sql<number>`(select max(${blockServices.endS}) from ${blockServices})`;
+  const [feed] = await transaction.select({ timezone: feeds.timezone, lastEndS }).from(feeds);
   if (!feed) return [];
-  return 'date' in period
-    ? [getServiceDay(period.date, feed.timezone)]
-    : getCurrentServiceDays(period.nowMs, feed.timezone);
+  if ('date' in period) return [getServiceDay(period.date, feed.timezone)];
+  // Each day costs its callers a query, and for most of the day only today can have trips.
+  const days = getCurrentServiceDays(period.nowMs, feed.timezone);
+  return days.filter((day) => day.minEndS <= feed.lastEndS);
 }
 
 /** A condition: the service in `serviceId` runs on `date`. */
