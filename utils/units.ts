@@ -1,6 +1,6 @@
 export type Units = 'metric' | 'imperial';
 
-export interface FormattedDistance {
+interface FormattedDistance {
   value: string;
   unit: 'm' | 'km' | 'ft' | 'mi';
 }

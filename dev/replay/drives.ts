@@ -33,7 +33,7 @@ const driveSchema = z.object({
 
 export type Drive = z.infer<typeof driveSchema>;
 
-export interface ReplayResult {
+interface ReplayResult {
   name: string;
   stopEvents: { seq: number; arrivedAtMs: number | null; departedAtMs: number | null }[];
   /** Per fix, as known at that fix: distance along the shape divided by the shape's length. */

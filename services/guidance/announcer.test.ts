@@ -39,6 +39,20 @@ it('repeats no cue in stop-and-go traffic', () => {
   expect(listPhrases().filter((phrase) => phrase.includes('Mill Road'))).toHaveLength(3);
 });
 
+it('does not follow a prepare cue with an approach cue seconds later', () => {
+  const { bus, sendFixes, listPhrases } = startGuidedTrip(TOWN_TRIP);
+  bus.jumpTo([0, 780], 0);
+  sendFixes([...bus.driveThrough([[0, 790]], 2), ...bus.driveThrough([[0, 920]], 12)]);
+  expect(listPhrases().filter((phrase) => phrase.startsWith('In '))).toHaveLength(1);
+});
+
+it('announces a stop that lies only 70 m after the previous one', () => {
+  const stops: typeof TOWN_TRIP.stops = { Depot: [0, 0], School: [0, 70], Harbor: [2000, 1060] };
+  const { bus, sendFixes, listPhrases } = startGuidedTrip({ ...TOWN_TRIP, stops });
+  sendFixes(bus.driveThrough([[0, 70]]));
+  expect(listPhrases()).toEqual(['Next stop: School.']);
+});
+
 it('gives no turn cue during a layover', () => {
   const { bus, sendFixes, listPhrases } = startGuidedTrip({
     ...TOWN_TRIP,

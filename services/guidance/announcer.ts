@@ -30,13 +30,15 @@ const MIN_PLANNING_SPEED_MPS = 5;
 const SPEECH_MS_PER_CHARACTER = 70;
 /** An advance cue is dropped if the next cue would follow it sooner than this. */
 const MIN_CUE_INTERVAL_S = 7;
+/** Acceleration makes the approach cue due right after the prepare cue. */
+const MIN_ADVANCE_CUE_SPACING_MS = 15_000;
 
 export type Announcer = ReturnType<typeof createAnnouncer>;
 
 /** Decides when each phrase is said. Time comes from the fixes. A muted phrase counts as said. */
 export function createAnnouncer({ speech, getUnits, isVoiceEnabled }: VoiceDependencies) {
-  /** Per step, the index in `CUES` of the last cue said. */
-  const saidCueIndexes = new WeakMap<Step, number>();
+  /** Per step, the last cue said, by its index in `CUES`. */
+  const saidCues = new WeakMap<Step, { index: number; atMs: number }>();
   let utterance = { startMs: 0, endMs: 0, isManeuver: false };
 
   function isSpeaking(nowMs: number): boolean {
@@ -61,18 +63,20 @@ export function createAnnouncer({ speech, getUnits, isVoiceEnabled }: VoiceDepen
     const { step, distanceToStepM } = progress;
     const nowMs = fix.timestampMs;
     const cueIndex = CUES.filter((cue) => distanceToStepM <= getCueDistanceM(cue, fix)).length - 1;
-    if (cueIndex <= (saidCueIndexes.get(step) ?? -1)) return;
+    const saidCue = saidCues.get(step);
+    if (cueIndex <= (saidCue?.index ?? -1)) return;
 
     const nextCue = CUES[cueIndex + 1];
     if (nextCue) {
       const isTooLate = getSecondsToCue(nextCue, progress, fix) < MIN_CUE_INTERVAL_S;
-      if (isTooLate || isSpeaking(nowMs) || !hasAdvanceCue(step, cueIndex)) return;
+      const isTooSoon = saidCue && Math.abs(nowMs - saidCue.atMs) < MIN_ADVANCE_CUE_SPACING_MS;
+      if (isTooLate || isTooSoon || isSpeaking(nowMs) || !hasAdvanceCue(step, cueIndex)) return;
       sayPhrase(formatAdvancePhrase(progress, getUnits()), nowMs, 'enqueue');
     } else {
       const mode = isSpeaking(nowMs) && utterance.isManeuver ? 'enqueue' : 'interrupt';
       sayPhrase(formatManeuverPhrase(progress), nowMs, mode, true);
     }
-    saidCueIndexes.set(step, cueIndex);
+    saidCues.set(step, { index: cueIndex, atMs: nowMs });
   }
 
   /** Says `text` only if it would delay no turn. Returns whether it did. */
@@ -80,7 +84,7 @@ export function createAnnouncer({ speech, getUnits, isVoiceEnabled }: VoiceDepen
     if (isSpeaking(fix.timestampMs)) return false;
     const isTurnImminent =
       progress !== null &&
-      saidCueIndexes.get(progress.step) !== CUES.indexOf(NOW_CUE) &&
+      saidCues.get(progress.step)?.index !== CUES.indexOf(NOW_CUE) &&
       getSecondsToCue(NOW_CUE, progress, fix) * 1000 < estimateDurationMs(text);
     if (isTurnImminent) return false;
     sayPhrase(text, fix.timestampMs, 'enqueue');
@@ -93,7 +97,7 @@ export function createAnnouncer({ speech, getUnits, isVoiceEnabled }: VoiceDepen
     /** For a change of course, which makes any instruction in progress wrong. */
     announceNow: (text: string, fix: Fix) => sayPhrase(text, fix.timestampMs, 'interrupt'),
     /** Lets the cues of `steps` be said again, for a vehicle that drives them a second time. */
-    forgetSteps: (steps: Step[]) => steps.forEach((step) => saidCueIndexes.delete(step)),
+    forgetSteps: (steps: Step[]) => steps.forEach((step) => saidCues.delete(step)),
   };
 }
 

@@ -30,7 +30,8 @@ interface GuidanceDependencies extends VoiceDependencies {
   requestDirections: RequestDirections;
 }
 
-export type GuidanceService = ReturnType<typeof createGuidanceService>;
+/** A vehicle this near the first stop is on its layover, and is not told to go there. */
+const FIRST_STOP_RADIUS_M = 50;
 
 /** Derives the banner and the voice from the tracker's state. It has no timer and stores nothing. */
 export function createGuidanceService(dependencies: GuidanceDependencies) {
@@ -83,14 +84,15 @@ export function createGuidanceService(dependencies: GuidanceDependencies) {
   }
 
   function announceNextStop(
-    { stopNames }: GuidedTrip,
-    { nextStopIndex, stopVisits }: TrackerState,
+    { route, stopNames }: GuidedTrip,
+    { nextStopIndex, distanceAlongM }: TrackerState,
     progress: CourseProgress | null,
     fix: Fix,
   ): void {
     const name = stopNames[nextStopIndex];
-    const hasArrived = stopVisits[nextStopIndex]?.arrivedAtMs !== null;
-    if (name === undefined || hasArrived || nextStopIndex === announcedStopIndex) return;
+    const aheadM = (route.stops[nextStopIndex]?.distanceAlongM ?? 0) - distanceAlongM;
+    const isAtStop = aheadM < (nextStopIndex === 0 ? FIRST_STOP_RADIUS_M : 0);
+    if (name === undefined || isAtStop || nextStopIndex === announcedStopIndex) return;
     const phrase = formatNextStopPhrase(name, nextStopIndex === stopNames.length - 1);
     if (announcer.announceWhenQuiet(phrase, progress, fix)) announcedStopIndex = nextStopIndex;
   }

@@ -1,2 +1,2 @@
-export { createGuidanceService, type GuidanceService, type GuidanceState } from './guidanceService';
+export { createGuidanceService, type GuidanceState } from './guidanceService';
 export type { DirectionsRequest } from './reroute';

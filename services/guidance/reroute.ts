@@ -28,7 +28,7 @@ export interface DirectionsRequest {
 /** Resolves to null if the server refuses or cannot be reached. */
 export type RequestDirections = (request: DirectionsRequest) => Promise<Directions | null>;
 
-export interface RerouteTarget {
+interface RerouteTarget {
   stopIndex: number;
   name: string;
   lat: number;
@@ -36,8 +36,7 @@ export interface RerouteTarget {
   heading: number | null;
 }
 
-export type RerouteState =
-  { mode: 'rerouting' | 'unavailable' } | ({ mode: 'reroute' } & CourseProgress);
+type RerouteState = { mode: 'rerouting' | 'unavailable' } | ({ mode: 'reroute' } & CourseProgress);
 
 type Phase =
   | { kind: 'due' | 'requesting' | 'failed' | 'cancelled' }

@@ -11,7 +11,7 @@ export interface FixHistory {
   suspects: { latestFix: Fix; count: number } | null;
 }
 
-export type FixVerdict =
+type FixVerdict =
   | { kind: 'ignored' }
   | { kind: 'suspect'; suspects: FixHistory['suspects'] }
   /** `previousFix` is null after a discontinuity, across which nothing may be interpolated. */

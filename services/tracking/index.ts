@@ -7,13 +7,7 @@ export {
 export type { TrackerEvent } from './events';
 export { MAX_USABLE_ACCURACY_M, type Fix } from './fix';
 export { getHeading } from './motion';
-export {
-  getStopHeading,
-  prepareRoute,
-  type PreparedRoute,
-  type PreparedStop,
-  type RouteStop,
-} from './route';
+export { getStopHeading, prepareRoute, type PreparedRoute } from './route';
 export {
   createTrackerState,
   getDetachedDistanceM,
