@@ -52,6 +52,11 @@ module.exports = defineConfig([
     rules: { 'import/no-restricted-paths': ['error', { zones: [...layerZones, productZone] }] },
   },
   {
+    // No React here: `useServer` and its like are test fixtures.
+    files: ['server/**', 'integration/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
     files: ['{services,api,database}/**/*.ts'],
     rules: {
       'no-restricted-imports': [

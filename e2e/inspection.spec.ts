@@ -44,7 +44,7 @@ test('trips unlock as soon as dispatch clears the vehicle', async ({
 
 test('answers survive a restart', async ({ page, driver, device }) => {
   await driver.goToInspection();
-  await driver.answerInspection({ odometer: '51234', failedItem: BRAKES });
+  await driver.answerInspection({ odometer: '51234', failedItem: 'Tires, wheels and lug nuts' });
 
   await device.restartApp();
 

@@ -80,7 +80,7 @@ export function createDriverServices(
     outbox: createOutbox({
       database,
       driverId: driver.id,
-      onEnqueued: () => void Promise.all([sync.uploadIfDue(), sync.refreshSummary()]),
+      onEnqueued: () => void sync.uploadIfDue(),
     }),
   };
 

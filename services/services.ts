@@ -81,8 +81,11 @@ export function createServices(dependencies: ServiceDependencies) {
     if (!driverServices?.shift.getShift()) return locationSource.stopUpdates();
 
     const { location, emergency, sync } = driverServices;
-    await location.recordFixes(fixes);
-    const uploads = Promise.all([emergency.delivery.resendIfDue(), sync.uploadIfDue()]);
+    const hasSample = await location.recordFixes(fixes);
+    const uploads = Promise.all([
+      emergency.delivery.resendIfDue(),
+      hasSample && sync.uploadIfDue(),
+    ]);
     await waitAtMost(uploads, BACKGROUND_UPLOAD_TIMEOUT_MS);
   }
 

@@ -41,5 +41,5 @@ export async function fileReport(page: Page, photoCount: number) {
 /** A browser always reports a screen reader, for which the swipe control acts as a button. */
 export async function swipeToEndShift(page: Page) {
   await getButton(page, 'Swipe to end shift').click();
-  await expect(getButton(page, 'Start shift')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Start shift' })).toBeVisible();
 }

@@ -75,11 +75,13 @@ export function createLocationService(scope: DriverScope, shift: ShiftService, t
     store,
     refreshUpdates,
 
-    /** Handlers overlap, so batches are recorded one at a time. */
-    recordFixes(fixes: Fix[]): Promise<void> {
+    /** Records one batch at a time, since handlers overlap. Resolves to whether it took a sample. */
+    recordFixes(fixes: Fix[]): Promise<boolean> {
       const orderedFixes = [...fixes].sort((left, right) => left.timestampMs - right.timestampMs);
       return mutex.runExclusive(async () => {
+        const previousSample = lastSample;
         for (const fix of orderedFixes) await recordFix(fix);
+        return lastSample !== previousSample;
       });
     },
 

@@ -69,8 +69,7 @@ export function createSyncService(scope: DriverScope, options: SyncOptions) {
 
   /** Uploads whatever is not waiting out a backoff. */
   async function uploadIfDue() {
-    await Promise.all(loops.map((loop) => loop.uploadIfDue()));
-    await refreshSummary();
+    await Promise.all([...loops.map((loop) => loop.uploadIfDue()), refreshSummary()]);
   }
 
   /** Resets the backoff, uploads everything and reads the server's state. */
