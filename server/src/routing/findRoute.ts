@@ -1,7 +1,7 @@
 import { ProblemError } from '../http/problem.js';
 import { getChordBearing, getPointAt, getTurnDegrees, type Line, type Point } from './line.js';
 import { simplifyTurns } from './simplifyTurns.js';
-import { isUTurn, type StreetRoute } from './streetRoute.js';
+import { isUTurn, type StreetRoute, type Turn } from './streetRoute.js';
 import {
   SEARCH_CUTOFF_M,
   type DimensionLimit,
@@ -21,14 +21,16 @@ type SearchResult = RouteResult | { status: 'limit_exceeded'; limit: DimensionLi
 const REROUTE_SNAP_RADIUS_M = 25;
 /** A vehicle that is off the streets may have to turn onto one, but never back. */
 const MAX_HEADING_DEVIATION_DEGREES = 110;
-const MAX_U_TURN_RETRY_COUNT = 2;
 /** A longer detour than this is worse than the U-turn that it avoids. */
 const MAX_U_TURN_DETOUR_M = 2000;
 /**
- * How far past a U-turn's start it is blocked. Blocking the way back also rules out the next gap
- * in the median, but fails if the destination is on that street; then the turn itself is blocked.
+ * `offsetM` is how far past its start a U-turn is blocked. Blocking the way back also rules out the
+ * next gap in the median. That fails if the destination is there; then the turn itself is blocked.
  */
-const U_TURN_BLOCK_OFFSETS_M = [45, 3];
+const U_TURN_BLOCKS = [
+  { offsetM: 45, maxCount: 2 },
+  { offsetM: 3, maxCount: 1 },
+];
 /** How far inside each end of a route its street and direction are read. */
 const PROBE_OFFSET_M = 1;
 
@@ -58,11 +60,12 @@ export async function findRoute(
   request: RouteRequest,
   labels: { from: string; to: string },
 ): Promise<StreetRoute> {
-  const result = await searchRoute(graph, { ...request, excludedPoints: [] });
+  const result = await searchRoute(graph, request);
   if (result.status === 'found') {
-    for (const blockOffsetM of U_TURN_BLOCK_OFFSETS_M) {
-      const route = await findRouteWithoutUTurn(graph, request, result.route, blockOffsetM);
-      if (route) return route;
+    if (!findUTurn(result.route)) return result.route;
+    for (const block of U_TURN_BLOCKS) {
+      const route = await findRouteWithoutUTurn(graph, request, result.route, block);
+      if (route && !(await findExceededLimit(graph, route, request.vehicle))) return route;
     }
     return result.route;
   }
@@ -85,19 +88,31 @@ export async function findRoute(
   );
 }
 
-/** Valhalla enforces no limit on a route's first and last street, so this checks them. */
-async function searchRoute(graph: RoadGraph, query: RouteQuery): Promise<SearchResult> {
-  const result = await graph.findRoute(query);
+async function searchRoute(graph: RoadGraph, request: RouteRequest): Promise<SearchResult> {
+  const result = await graph.findRoute({ ...request, excludedPoints: [] });
   if (result.status !== 'found') return result;
 
-  const { start, end } = getEnds(result.route.line);
-  const limit = (await graph.findLimits([start, end]))
-    .flatMap((limits) => limits ?? [])
-    .find(({ dimension, maxValue }) => query.vehicle[dimension] > maxValue);
+  const limit = await findExceededLimit(graph, result.route, request.vehicle);
   if (!limit) return result;
   // The limited street may only be near the waypoint; the nearest street is then another one.
-  if (query.radiusM > 0) return searchRoute(graph, { ...query, radiusM: 0 });
+  if (request.radiusM > 0) return searchRoute(graph, { ...request, radiusM: 0 });
   return { status: 'limit_exceeded', limit };
+}
+
+/** Valhalla enforces no limit on a route's first and last street, so this checks them. */
+async function findExceededLimit(
+  graph: RoadGraph,
+  route: StreetRoute,
+  vehicle: VehicleDimensions,
+): Promise<DimensionLimit | undefined> {
+  const { start, end } = getEnds(route.line);
+  return (await graph.findLimits([start, end]))
+    .flatMap((limits) => limits ?? [])
+    .find(({ dimension, maxValue }) => vehicle[dimension] > maxValue);
+}
+
+function findUTurn(route: StreetRoute): Turn | undefined {
+  return simplifyTurns(route).find(isUTurn);
 }
 
 /** The headings tell an underpass from the street that crosses above it. */
@@ -125,21 +140,19 @@ async function findRouteWithoutUTurn(
   graph: RoadGraph,
   request: RouteRequest,
   fastestRoute: StreetRoute,
-  blockOffsetM: number,
+  block: { offsetM: number; maxCount: number },
 ): Promise<StreetRoute | null> {
   const excludedPoints: Point[] = [];
   let route = fastestRoute;
-  for (;;) {
-    const uTurn = simplifyTurns(route).find(isUTurn);
-    if (!uTurn) return route;
-    if (excludedPoints.length === MAX_U_TURN_RETRY_COUNT) return null;
-
-    excludedPoints.push(getPointAt(route.line, uTurn.distanceAlongM + blockOffsetM));
-    const result = await searchRoute(graph, { ...request, excludedPoints });
+  for (let uTurn = findUTurn(route); uTurn; uTurn = findUTurn(route)) {
+    if (excludedPoints.length === block.maxCount) return null;
+    excludedPoints.push(getPointAt(route.line, uTurn.distanceAlongM + block.offsetM));
+    const result = await graph.findRoute({ ...request, excludedPoints });
     if (result.status !== 'found') return null;
     route = result.route;
     const { start, end } = getEnds(route.line);
     if (opposesHeading(start, request.from) || opposesHeading(end, request.to)) return null;
     if (route.line.lengthM > fastestRoute.line.lengthM + MAX_U_TURN_DETOUR_M) return null;
   }
+  return route;
 }

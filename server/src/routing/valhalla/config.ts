@@ -46,8 +46,10 @@ export function createActorConfig(graphDirectory: string) {
         mvt_cache_min_zoom: 11,
       },
     },
-    // A tenth of the default reservations, which are sized for continental routes.
+    // The defaults are sized for continental routes.
     thor: {
+      // Seconds of cost by which the search continues after it has found a first path.
+      bidirectional_astar: { threshold_delta: 60 },
       max_reserved_labels_count_astar: 200_000,
       max_reserved_labels_count_bidir_astar: 100_000,
     },
