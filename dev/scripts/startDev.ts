@@ -7,6 +7,7 @@ import path from 'node:path';
 import { DEMO_AGENCY } from '../demo/agencyDescription';
 import { writeDemoAgencyFiles } from '../demo/writeDemoAgencyFiles';
 import { extendCalendar, readFeedAgency } from '../stack/extendCalendar';
+import { DEMO_BLOCK_ID } from '../stack/logins';
 import { DEV_DATA_DIRECTORY } from '../stack/paths';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../stack/postgres';
 import { seedAgency, type AgencySource } from '../stack/seedAgency';
@@ -87,7 +88,8 @@ async function startDev(): Promise<void> {
     jwtSecret: process.env.JWT_SECRET || randomBytes(32).toString('hex'),
     corsOrigins: [getPreviewUrl(metroPorts), `http://127.0.0.1:${metroPorts.previewPort}`],
   });
-  const logins = await seedDemoLogins({ ...storage, serverUrl }, agency.code);
+  const blockId = options.gtfs ? undefined : DEMO_BLOCK_ID;
+  const logins = await seedDemoLogins({ ...storage, serverUrl }, agency.code, blockId);
   await runMetroServers(metroPorts, { serverUrl, serverKind: 'real', ...logins });
   await stop();
 }

@@ -9,6 +9,9 @@ export const ASSIGNED_DRIVER: Login = {
   password: DEMO_PASSWORD,
 };
 
+/** Route 12, the demo town's loop. */
+export const DEMO_BLOCK_ID = '12A';
+
 export const UNASSIGNED_DRIVER: Login = {
   employeeId: '4502',
   name: 'Marcus Oyelaran',

@@ -18,6 +18,7 @@ export async function assignBlock(dispatcher: ApiClient, driverId: string, block
 export async function seedDemoLogins(
   stack: Stack,
   agencyCode: string,
+  blockId?: string,
 ): Promise<Pick<PreviewConfig, 'agency' | 'driverLogins' | 'dispatcherLogin'>> {
   const [{ agency, user }, temporaryPassword] = await Promise.all([
     seedUser(stack, { ...ASSIGNED_DRIVER, agencyCode, role: 'driver' }),
@@ -25,7 +26,7 @@ export async function seedDemoLogins(
     seedUser(stack, { ...UNASSIGNED_DRIVER, agencyCode, role: 'driver' }),
     seedUser(stack, { ...DISPATCHER, agencyCode, role: 'dispatcher' }),
   ]);
-  const block = await assignBlock(createApiClient(stack.serverUrl, DISPATCHER), user.id);
+  const block = await assignBlock(createApiClient(stack.serverUrl, DISPATCHER), user.id, blockId);
   return {
     agency,
     dispatcherLogin: DISPATCHER,

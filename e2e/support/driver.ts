@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Block } from '@/api/types';
 import { requireData } from '@/dev/dispatch/apiClient';
-import { DEMO_PASSWORD } from '@/dev/stack/logins';
+import { DEMO_BLOCK_ID, DEMO_PASSWORD } from '@/dev/stack/logins';
 import { setDemoPassword, type Stack } from '@/dev/stack/seedAgency';
 
 import type { TestAccount } from './accounts';
@@ -28,8 +28,6 @@ interface InspectionOptions {
   failedItem?: string;
 }
 
-/** Route 12, the town loop. */
-const DEFAULT_BLOCK_ID = '12A';
 const TRIP_START_LEAD_MS = 120_000;
 const DEFECT_NOTE = 'Does not work when tested.';
 
@@ -110,7 +108,7 @@ export function createDriver({ page, device, account, dispatcher, stack }: Drive
     return [...new Set(items.sort((a, b) => a.order - b.order).map((item) => item.label))];
   }
 
-  async function goToStartShift({ blockId = DEFAULT_BLOCK_ID }: ShiftOptions = {}) {
+  async function goToStartShift({ blockId = DEMO_BLOCK_ID }: ShiftOptions = {}) {
     if (blockId) await skipToNextTrip(await dispatcher.assignBlock(blockId));
     await signIn();
   }

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { FixHandler } from '@/services/location/locationSource';
 import type { Fix } from '@/services/tracking/fix';
 import type { PreparedRoute } from '@/services/tracking';
-import { findProjections, slicePath, type Path } from '@/utils/geometry';
+import { clampValue, findProjections, slicePath, type Path } from '@/utils/geometry';
 
 import { advanceClockTo, getSimulatedNowMs, type DeviceStore } from '../device/deviceStore';
 import {
@@ -40,6 +40,7 @@ interface BusSimulatorOptions {
 type StopCondition = (bus: Bus, elapsedS: number) => boolean;
 
 const FIX_INTERVAL_MS = 1000;
+const MAX_TICK_RATE_HZ = 5;
 const GOOD_ACCURACY_M = 5;
 const WEAK_ACCURACY_M = 80;
 const WEAK_ERROR_M = 35;
@@ -108,21 +109,28 @@ export function createBusSimulator(options: BusSimulatorOptions) {
     return [{ timestampMs, lat, lon, accuracyM: GOOD_ACCURACY_M, speedMps, bearing }];
   }
 
-  async function emitLiveFix(): Promise<void> {
+  /** At a high speed the fixes go in batches, so that a slow render does not slow the bus. */
+  async function emitLiveFixes(elapsedMs: number): Promise<void> {
     const line = getLine();
     if (!line) return;
     if (isAtLastStop(line.route, store.getState().bus)) store.setState({ playback: 'paused' });
-    await deliverFixes(simulateSecond(line, store.getState().playback === 'playing'));
+    const { playback, speedFactor } = store.getState();
+    const isMoving = playback === 'playing';
+    const dueFixCount = Math.round((elapsedMs * speedFactor) / FIX_INTERVAL_MS);
+    const fixCount = isMoving ? clampValue(dueFixCount, 1, speedFactor) : 1;
+    const fixes = Array.from({ length: fixCount }, () => simulateSecond(line, isMoving));
+    await deliverFixes(fixes.flat());
   }
 
-  async function runLiveLoop(): Promise<void> {
-    const startedAtMs = performance.now();
+  async function runLiveLoop(previousTickAtMs: number): Promise<void> {
+    const tickAtMs = Date.now();
     try {
-      await mutex.runExclusive(emitLiveFix);
+      await mutex.runExclusive(() => emitLiveFixes(tickAtMs - previousTickAtMs));
     } finally {
       const { playback, speedFactor } = store.getState();
-      const intervalMs = FIX_INTERVAL_MS / (playback === 'playing' ? speedFactor : 1);
-      setTimeout(runLiveLoop, Math.ceil(intervalMs - (performance.now() - startedAtMs)));
+      const ticksPerSecond = playback === 'playing' ? Math.min(speedFactor, MAX_TICK_RATE_HZ) : 1;
+      const nextTickAtMs = tickAtMs + FIX_INTERVAL_MS / ticksPerSecond;
+      setTimeout(() => runLiveLoop(tickAtMs), nextTickAtMs - Date.now());
     }
   }
 
@@ -151,7 +159,7 @@ export function createBusSimulator(options: BusSimulatorOptions) {
   }
 
   return {
-    start: () => void runLiveLoop(),
+    start: () => void runLiveLoop(Date.now()),
     getLine,
     requireLine,
     /** Keeps the bus where it is until `work` settles. */

@@ -50,7 +50,7 @@ export function DeviceFrame({ model, onDeviceReady }: DeviceFrameProps) {
         style={{
           width,
           height,
-          scale,
+          transform: `translate(-50%, -50%) scale(${scale})`,
           borderWidth: BEZEL_PX,
           borderRadius: cornerRadius + BEZEL_PX,
         }}

@@ -65,9 +65,8 @@
   position: absolute;
   top: 50%;
   left: 50%;
-  translate: -50% -50%;
   border: solid var(--text);
-  background: var(--background);
+  background: var(--text);
   box-shadow: 0 12px 32px #06302c33;
 }
 .preview .panel {
