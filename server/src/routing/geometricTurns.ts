@@ -8,7 +8,7 @@ const MAX_BEND_SPACING_M = 25;
 export const MIN_TURN_DEGREES = 35;
 const MIN_REGULAR_TURN_DEGREES = 55;
 const MIN_SHARP_TURN_DEGREES = 130;
-const MIN_U_TURN_DEGREES = 155;
+export const MIN_U_TURN_DEGREES = 155;
 
 interface Bend {
   distanceAlongM: number;

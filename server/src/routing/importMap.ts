@@ -11,7 +11,7 @@ import { loadRoutingEngine } from './valhalla/engine.js';
 
 export type ImportStage = 'Building the base map' | 'Building the road graph';
 
-export interface MapImport {
+interface MapImport {
   dataDirectory: string;
   agencyId: string;
   filePath: string;
@@ -21,7 +21,7 @@ export interface MapImport {
   reportProgress?(stage: ImportStage, fraction: number): void;
 }
 
-export interface MapImportSummary {
+interface MapImportSummary {
   mapId: string;
   featureCount: number;
   omittedFeatureCount: number;

@@ -1,3 +1,4 @@
+import { MIN_U_TURN_DEGREES } from './geometricTurns.js';
 import type { Lane } from './schemas.js';
 import type { Turn } from './streetRoute.js';
 
@@ -95,6 +96,8 @@ function describeAction(turn: Turn, previousStreet: string | null): string {
     : ACTIONS[maneuver];
   if (maneuver === 'ferry') return action;
   if (!street) return signedDestination ? `${action} toward ${signedDestination}` : action;
+  const turnsBack = Math.abs(roundabout?.turnDegrees ?? 0) >= MIN_U_TURN_DEGREES;
+  if (turnsBack) return `${action} to turn back onto ${street}`;
   const isSameStreet = street === previousStreet && maneuver !== 'roundabout_exit';
   return `${action} ${isSameStreet ? 'to stay on' : 'onto'} ${street}`;
 }

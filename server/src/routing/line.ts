@@ -28,7 +28,7 @@ export function getDistanceM(from: Point, to: Point): number {
 }
 
 /** Degrees clockwise from north, from 0 to 360. */
-export function getBearing(from: Point, to: Point): number {
+function getBearing(from: Point, to: Point): number {
   const { east, north } = getOffsetM(from, to);
   return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
 }

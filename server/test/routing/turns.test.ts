@@ -96,6 +96,20 @@ describe('spoken turns', () => {
     ]);
   });
 
+  test('a full circle of a roundabout is described as turning back', () => {
+    const turns = listSpokenTurns('0,0 0,200 0,0', [
+      {
+        maneuver: 'roundabout_counterclockwise',
+        street: 'Main Street',
+        roundabout: { exit: 4, turnDegrees: -180 },
+      },
+    ]);
+
+    expect(turns).toEqual([
+      'At the roundabout, take the fourth exit to turn back onto Main Street',
+    ]);
+  });
+
   test('an unnamed ramp is described by its sign', () => {
     const turns = listSpokenTurns('0,0 0,200 50,400', [
       { maneuver: 'ramp_right', signedDestination: 'Airport' },

@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 import { InputError } from '../../imports/inputError.js';
 import { createBuilderConfig, type DrivingSide } from './config.js';
 
-export interface GraphBuildOptions {
+interface GraphBuildOptions {
   filePath: string;
   graphDirectory: string;
   drivingSide: DrivingSide;
