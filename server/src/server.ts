@@ -14,11 +14,13 @@ import { startSocketServer, type SocketServer } from './realtime/socketServer.js
 
 /** Node's default of 5 s would cost a vehicle a TLS handshake for almost every position. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+/** A whole fleet reconnects at once after a restart; Node's default queues 511 connections. */
+const CONNECTION_BACKLOG = 4096;
 /** Below the 30 s that process managers commonly wait before SIGKILL. */
 const DRAIN_TIMEOUT_MS = 20_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   dependencies: Dependencies;
   /** Refuses new connections, finishes the requests in progress and releases everything. */
@@ -67,7 +69,7 @@ function createHttpServer({ tls }: Config): http.Server {
 
 async function listen(server: http.Server, { port, host }: Config): Promise<void> {
   try {
-    await once(server.listen(port, host), 'listening');
+    await once(server.listen({ port, host, backlog: CONNECTION_BACKLOG }), 'listening');
   } catch (error) {
     throw new Error(`Cannot listen on HOST and PORT: ${describeError(error)}`);
   }

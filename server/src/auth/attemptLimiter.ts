@@ -11,8 +11,6 @@ export const MAX_FAILURES_PER_ACCOUNT = 10;
 /** Bounds guessing across accounts, and leaves room for a depot behind one address. */
 const MAX_FAILURES_PER_ADDRESS = 500;
 
-export type AttemptLimiter = ReturnType<typeof createAttemptLimiter>;
-
 /** Counts failed password checks in PostgreSQL, so that the limits hold across processes. */
 export function createAttemptLimiter(database: Database) {
   function createLimiter(keyPrefix: string, points: number) {

@@ -16,7 +16,7 @@ export interface Caller {
   mustSetPassword: boolean;
 }
 
-export type CallerLoader = (sessionId: string) => Promise<Caller>;
+type CallerLoader = (sessionId: string) => Promise<Caller>;
 
 /** The loader throws 403 for a disabled account and 401 for a revoked or unknown session. */
 export function createCallerLoader(database: Database): CallerLoader {

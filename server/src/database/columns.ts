@@ -11,7 +11,7 @@ import {
 import pg from 'pg';
 
 /** Set by `withAgency`. Once that transaction ends the setting is '', which matches no row. */
-export const currentAgencyId = sql`nullif(current_setting('app.agency_id', true), '')::uuid`;
+const currentAgencyId = sql`nullif(current_setting('app.agency_id', true), '')::uuid`;
 
 const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(
   pg.types.builtins.TIMESTAMPTZ,

@@ -9,7 +9,7 @@ export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(1000).default(100),
   offset: z.coerce.number().int().min(0).default(0),
 });
-export type PageQuery = z.infer<typeof pageQuerySchema>;
+type PageQuery = z.infer<typeof pageQuerySchema>;
 
 /** Lists the newest rows first, by the server's clock: a device's may be wrong. */
 export function paginate<Query extends PgSelect>(

@@ -10,7 +10,7 @@ export const TEST_JWT_SECRET = 'test-only-secret-0123456789-abcdefghijklmnop';
 export const TEST_PASSWORD = 'correct horse battery';
 const testPasswordHash = await hashPassword(TEST_PASSWORD);
 
-export type FixtureContext = Pick<Dependencies, 'database' | 'tokens'>;
+type FixtureContext = Pick<Dependencies, 'database' | 'tokens'>;
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
 
 function createUniqueName(prefix: string): string {

@@ -29,7 +29,7 @@ export interface Operation {
   access: Access;
 }
 
-export interface OperationInput {
+interface OperationInput {
   id?: string;
   query?: object;
   body?: object;

@@ -5,7 +5,7 @@ import { migrateDatabase } from '../../src/database/migrations.js';
 
 const CLUSTER_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;

@@ -29,7 +29,6 @@ export async function startServerProcess(environment: NodeJS.ProcessEnv) {
   ]);
   return {
     url: `http://127.0.0.1:${JSON.parse(firstLine).port}`,
-    logLines,
     /** Sends SIGTERM and waits for the exit. */
     stop() {
       child.kill('SIGTERM');
