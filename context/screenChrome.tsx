@@ -8,6 +8,9 @@ interface ScreenChrome {
   /** Sheets and toasts leave this many dp at the top of the window uncovered. */
   reservedTop: number;
   setReservedTop(reservedTop: number): void;
+  /** When above 0, sheets open inside this many dp at the right edge, and toasts outside them. */
+  sidebarWidth: number;
+  setSidebarWidth(sidebarWidth: number): void;
 }
 
 const ScreenChromeContext = createContext<ScreenChrome>({
@@ -15,6 +18,8 @@ const ScreenChromeContext = createContext<ScreenChrome>({
   hasSosButton: false,
   reservedTop: 0,
   setReservedTop: () => undefined,
+  sidebarWidth: 0,
+  setSidebarWidth: () => undefined,
 });
 
 export function useScreenChrome(): ScreenChrome {
@@ -31,9 +36,10 @@ export function ScreenChromeProvider({
   children,
 }: ScreenChromeProviderProps) {
   const [reservedTop, setReservedTop] = useState(0);
+  const [sidebarWidth, setSidebarWidth] = useState(0);
   const chrome = useMemo(
-    () => ({ banners, hasSosButton, reservedTop, setReservedTop }),
-    [banners, hasSosButton, reservedTop],
+    () => ({ banners, hasSosButton, reservedTop, setReservedTop, sidebarWidth, setSidebarWidth }),
+    [banners, hasSosButton, reservedTop, sidebarWidth],
   );
   return <ScreenChromeContext value={chrome}>{children}</ScreenChromeContext>;
 }

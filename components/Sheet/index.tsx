@@ -38,7 +38,7 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
 
 function OpenSheet({ onClose, title, accessory, children }: Omit<SheetProps, 'isOpen'>) {
   const { colors } = useAppTheme();
-  const { reservedTop } = useScreenChrome();
+  const { reservedTop, sidebarWidth } = useScreenChrome();
   const { topBarHeight } = useWindowLayout();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -50,17 +50,19 @@ function OpenSheet({ onClose, title, accessory, children }: Omit<SheetProps, 'is
   useBackHandler(closeSheet);
   useEffect(() => Keyboard.dismiss(), []);
 
-  const sideMargin = Math.max(0, (width - MAX_CONTENT_WIDTH) / 2);
+  const isInSidebar = sidebarWidth > 0;
+  const frame = isInSidebar ? { top: 0, left: width - sidebarWidth } : { top: reservedTop };
+  const sideMargin = isInSidebar ? 0 : Math.max(0, (width - MAX_CONTENT_WIDTH) / 2);
   // A sheet that reaches the right edge stops under the top bar, so that SOS does not cover it.
   const minTop = insets.top + (sideMargin > topBarHeight ? SPACING.sm : topBarHeight);
   return (
-    <View style={[styles.container, { top: reservedTop }]}>
+    <View style={[styles.container, frame]}>
       <BottomSheet
         ref={sheetRef}
         onClose={onClose}
         enablePanDownToClose
         accessible={false}
-        topInset={Math.max(0, minTop - reservedTop)}
+        topInset={Math.max(0, minTop - frame.top)}
         backdropComponent={Backdrop}
         style={{ marginHorizontal: sideMargin }}
         backgroundStyle={[
@@ -73,7 +75,11 @@ function OpenSheet({ onClose, title, accessory, children }: Omit<SheetProps, 'is
           <View
             role="dialog"
             aria-label={title}
-            style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + SPACING.gutter },
+              isInSidebar && { marginRight: insets.right },
+            ]}
           >
             <View style={styles.titleRow}>
               <AppText variant="title" role="heading" style={styles.title}>

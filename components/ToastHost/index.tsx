@@ -1,11 +1,13 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { PressTarget } from '@/components/PressTarget';
 import { MAX_CONTENT_WIDTH, RADII, SPACING, TONES, type Tone } from '@/constants/theme';
+import { useScreenChrome } from '@/context/screenChrome';
 import { useAppTheme } from '@/context/theme';
 import { useOverlayTop } from '@/hooks/useOverlayTop';
 
@@ -37,9 +39,14 @@ const TOAST_CONFIG = { default: ({ props }: { props: ToastContent }) => <ToastCa
 /** Draws toasts under the top bar or the turn banner. Mounted once, by the shell. */
 export function ToastHost() {
   const overlayTop = useOverlayTop();
+  const { sidebarWidth } = useScreenChrome();
+  const insets = useSafeAreaInsets();
   return (
     // The library sets a very high z-index; this view confines it, so that SOS stays on top.
-    <View collapsable={false} style={styles.host}>
+    <View
+      collapsable={false}
+      style={[styles.host, sidebarWidth > 0 && { left: insets.left, right: sidebarWidth }]}
+    >
       <ToastManager
         useModal={false}
         showProgressBar={false}
