@@ -15,25 +15,11 @@ import { StyleSheet } from 'react-native';
 
 import type { MapCamera, MapCanvasProps, MapLayer } from '@/context/mapCanvas';
 
-interface LayerProps {
-  id: string;
-  sourceID?: string;
-  minZoomLevel?: number;
-  filter?: MapLayer['filter'];
-  style: object;
-}
-
 /** The only remote resource in the style. A glyph request carries no position. */
 const GLYPHS_URL = 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf';
 const FONT_STACKS = {
   medium: ['DIN Pro Medium', 'Arial Unicode MS Regular'],
   bold: ['DIN Pro Bold', 'Arial Unicode MS Bold'],
-};
-const LAYER_COMPONENTS: Record<MapLayer['type'], ComponentType<LayerProps>> = {
-  fill: FillLayer,
-  line: LineLayer,
-  circle: CircleLayer,
-  symbol: SymbolLayer,
 };
 const ORNAMENT_MARGIN = 6;
 const LOGO_WIDTH = 90;
@@ -89,21 +75,23 @@ function MapboxMap({ mapStyle, sources, camera, bottomInset, onCameraMove }: Map
 }
 
 const MapboxLayer = memo(function MapboxLayer({ layer }: { layer: MapLayer }) {
-  const LayerComponent = LAYER_COMPONENTS[layer.type];
-  const style = {
+  const style: object = {
     ...toCamelCaseKeys({ ...layer.layout, ...layer.paint }),
     ...(layer.fontWeight && { textFont: FONT_STACKS[layer.fontWeight] }),
   };
+  const { id, source, minzoom, filter } = layer;
+  const layerProps = { id, sourceID: source, minZoomLevel: minzoom, filter, style };
 
-  return (
-    <LayerComponent
-      id={layer.id}
-      sourceID={layer.source}
-      minZoomLevel={layer.minzoom}
-      filter={layer.filter}
-      style={style}
-    />
-  );
+  switch (layer.type) {
+    case 'fill':
+      return <FillLayer {...layerProps} />;
+    case 'line':
+      return <LineLayer {...layerProps} />;
+    case 'circle':
+      return <CircleLayer {...layerProps} />;
+    case 'symbol':
+      return <SymbolLayer {...layerProps} />;
+  }
 });
 
 /** Without a `styleJSON`, the SDK loads Mapbox Streets and requests tiles around the vehicle. */

@@ -7,7 +7,8 @@ export interface MapLayer {
   /** A key of `MapCanvasProps.sources`. */
   source: string;
   minzoom?: number;
-  filter?: readonly [string, ...unknown[]];
+  /** The style filters only by the `match` operator, on one property. */
+  filter?: ['match', ['get', string], string[], true, false];
   layout?: Record<string, unknown>;
   paint: Record<string, unknown>;
   /** Stands for `text-font`, because each renderer has its own fonts. */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +16,6 @@ import { RunTotals } from './counts/RunTotals';
 import { MAP_LOGO_HEIGHT, TripMap } from './map/TripMap';
 import { StopList } from './stops/StopList';
 import { TripHeading } from './stops/TripHeading';
-import { TripControls } from './TripControls';
 import { UndoBars } from './UndoBars';
 
 const SIDEBAR_WIDTHS = { phone: 350, tablet: 440 };
@@ -25,7 +24,7 @@ const MAX_BANNER_WIDTH = 460;
 const MAP_CONTROLS_WIDTH = TARGET_SIZES.minimum + 2 * SPACING.md;
 
 /** The map with a floating turn banner, beside the stop list and the controls. */
-export function LandscapeLayout({ run }: { run: ActiveRun }) {
+export function LandscapeLayout({ run, controls }: { run: ActiveRun; controls: ReactNode }) {
   const { colors } = useAppTheme();
   const { width } = useWindowDimensions();
   const { isTablet, sosFrame, topBarHeight } = useWindowLayout();
@@ -37,7 +36,7 @@ export function LandscapeLayout({ run }: { run: ActiveRun }) {
   const bannerLeft = insets.left + SPACING.md;
   const mapWidth = width - sidebarWidth - insets.right;
   const bannerWidth = Math.min(MAX_BANNER_WIDTH, mapWidth - bannerLeft - MAP_CONTROLS_WIDTH);
-  useReserveTop(bannerTop + bannerHeight);
+  useReserveTop(bannerTop + bannerHeight, sidebarWidth + insets.right);
 
   return (
     <View style={styles.screen}>
@@ -87,7 +86,7 @@ export function LandscapeLayout({ run }: { run: ActiveRun }) {
         ) : (
           <RunTotals />
         )}
-        <TripControls run={run} />
+        {controls}
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +17,6 @@ import { MAP_LOGO_HEIGHT, TripMap } from './map/TripMap';
 import { PANEL_HANDLE_HEIGHT, StopPanel } from './stops/StopPanel';
 import { SUMMARY_ROW_HEIGHT } from './stops/StopRow';
 import { CURRENT_ROW_HEIGHTS } from './stops/StopSummary';
-import { TripControls } from './TripControls';
 import { UndoBars } from './UndoBars';
 
 /** In a shorter window the panel shows only the current stop, and expands over the whole map. */
@@ -26,7 +25,7 @@ const MIN_TALL_WINDOW_HEIGHT = 720;
 const MAP_STRIP_HEIGHT = 68;
 
 /** The turn banner, the map under its stop panel, and the controls, from top to bottom. */
-export function PortraitLayout({ run }: { run: ActiveRun }) {
+export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: ReactNode }) {
   const { colors } = useAppTheme();
   const { width, height } = useWindowDimensions();
   const { sosFrame } = useWindowLayout();
@@ -81,7 +80,7 @@ export function PortraitLayout({ run }: { run: ActiveRun }) {
           bottom={isListExpanded && run.trip ? SPACING.sm : panelHeight + MAP_LOGO_HEIGHT}
         />
       </View>
-      <TripControls run={run} />
+      {controls}
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,17 +9,16 @@ import { Tile } from '@/components/Tile';
 import { SPACING, TARGET_SIZES } from '@/constants/theme';
 import { useDriverServices } from '@/context/services';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import type { ActiveRun } from '@/services/trip/tripRun';
 
-import { FareSheet } from './counts/FareSheet';
 import { PassengerCounter } from './counts/PassengerCounter';
-import { EndTripSheet } from './EndTripSheet';
 import { useHasReachedLastStop } from './useTripRun';
 
 const CONTROL_HEIGHTS = {
   phone: { count: TARGET_SIZES.count, action: TARGET_SIZES.tripAction },
   tablet: { count: 132, action: 92 },
 };
+
+export type TripSheet = 'fare' | 'endTrip';
 
 interface TripAction {
   label: string;
@@ -30,17 +28,17 @@ interface TripAction {
 }
 
 /** Board, Alight and the trip's other actions, at a height that never changes. */
-export function TripControls({ run }: { run: ActiveRun }) {
+export function TripControls({ onOpenSheet }: { onOpenSheet(sheet: TripSheet): void }) {
   const navigation = useNavigation();
   const { trip, messages } = useDriverServices();
   const { isTablet } = useWindowLayout();
   const unreadCount = useStore(messages.store, (state) => state.unreadCount);
   const hasReachedLastStop = useHasReachedLastStop();
-  const [openSheet, setOpenSheet] = useState<'fare' | 'endTrip' | null>(null);
+
   const heights = CONTROL_HEIGHTS[isTablet ? 'tablet' : 'phone'];
 
   const actions: TripAction[] = [
-    { label: 'Fare', icon: 'ticket-confirmation-outline', onPress: () => setOpenSheet('fare') },
+    { label: 'Fare', icon: 'ticket-confirmation-outline', onPress: () => onOpenSheet('fare') },
     {
       label: 'Messages',
       icon: 'message-text-outline',
@@ -55,7 +53,7 @@ export function TripControls({ run }: { run: ActiveRun }) {
     {
       label: 'End trip',
       icon: 'flag-checkered',
-      onPress: () => (hasReachedLastStop ? void trip.endTrip() : setOpenSheet('endTrip')),
+      onPress: () => (hasReachedLastStop ? void trip.endTrip() : onOpenSheet('endTrip')),
     },
   ];
 
@@ -79,8 +77,6 @@ export function TripControls({ run }: { run: ActiveRun }) {
           </Tile>
         ))}
       </View>
-      <FareSheet isOpen={openSheet === 'fare'} onClose={() => setOpenSheet(null)} />
-      <EndTripSheet run={run} isOpen={openSheet === 'endTrip'} onClose={() => setOpenSheet(null)} />
     </View>
   );
 }

@@ -180,6 +180,13 @@ describe('map', () => {
     expect(fixture.getCanvasProps().camera?.pitch).toBe(48);
   });
 
+  test('draws the bus on a flat map when it is off the route without directions', async () => {
+    for (let fixCount = 0; fixCount < 5; fixCount++) await fixture.deliverFix({ lon: -106.603 });
+
+    expect(screen.getByText('Off route')).toBeOnTheScreen();
+    expect(fixture.getCanvasProps().camera?.pitch).toBe(0);
+  });
+
   test('is flat and north-up in the overview', async () => {
     await pressButton('Route overview');
 

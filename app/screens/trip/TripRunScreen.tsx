@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,8 +9,11 @@ import { useDriverServices, usePlatform } from '@/context/services';
 import { useAppTheme } from '@/context/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
+import { FareSheet } from './counts/FareSheet';
+import { EndTripSheet } from './EndTripSheet';
 import { LandscapeLayout } from './LandscapeLayout';
 import { PortraitLayout } from './PortraitLayout';
+import { TripControls, type TripSheet } from './TripControls';
 
 /** Each part subscribes to the state that it shows, so a tap or a fix renders only that part. */
 export function TripRunScreen({ navigation }: RootScreenProps<'TripRun'>) {
@@ -19,6 +22,8 @@ export function TripRunScreen({ navigation }: RootScreenProps<'TripRun'>) {
   const { isLandscape } = useWindowLayout();
   const isFocused = useIsFocused();
   const run = useStore(useDriverServices().trip.store, (state) => state.run);
+  const [openSheet, setOpenSheet] = useState<TripSheet | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   const Layout = isLandscape ? LandscapeLayout : PortraitLayout;
 
   useEffect(() => screenWakeLock.acquire(), [screenWakeLock]);
@@ -30,7 +35,14 @@ export function TripRunScreen({ navigation }: RootScreenProps<'TripRun'>) {
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       {isFocused && !isLandscape && <StatusBar style="light" />}
-      {run && <Layout run={run} />}
+      {run && (
+        <>
+          <Layout run={run} controls={<TripControls onOpenSheet={setOpenSheet} />} />
+          {/* Outside the layout, so that a rotation leaves a sheet open. */}
+          <FareSheet isOpen={openSheet === 'fare'} onClose={closeSheet} />
+          <EndTripSheet run={run} isOpen={openSheet === 'endTrip'} onClose={closeSheet} />
+        </>
+      )}
     </View>
   );
 }

@@ -13,7 +13,7 @@ export function UndoBars({ bottom, left = 0 }: { bottom: number; left?: number }
     <View style={[styles.frame, { bottom, left }]}>
       <View style={styles.bars}>
         <StopUndoBar />
-        <CountUndoBar />
+        <CountUndoBar kinds={['board', 'alight']} />
       </View>
     </View>
   );

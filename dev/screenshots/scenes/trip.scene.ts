@@ -46,13 +46,14 @@ scene('trip at stops', async ({ page, driver, device, capture }) => {
 
 scene('trip ahead of schedule', async ({ driver, device, capture }) => {
   await driver.goToTripRun();
-  await device.driveToStop(2);
-  await device.driveDistance(120);
+  // A jump is faster than the timetable; the simulated bus otherwise keeps to it.
+  await device.jumpToStop(5);
+  await device.driveDistance(70);
   await device.freeze();
   await capture('trip-early', MAP);
 
   await device.pause();
-  await device.driveToStop(6);
+  await device.jumpToStop(6);
   await capture('trip-hold', MAIN_MAP);
 });
 

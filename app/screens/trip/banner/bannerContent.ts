@@ -34,7 +34,7 @@ export function selectBannerContent(input: BannerInput): BannerContent {
     return { kind: 'maneuver', step: guidance.step, distanceM: guidance.distanceToStepM };
   }
   if (guidance.mode === 'rerouting') {
-    return createStatus('routes', 'Rerouting…', 'Heading for the next stop.');
+    return createStatus('routes', 'Rerouting…', 'Finding a way back.');
   }
   if (isOffRoute) {
     return createStatus('map-marker-alert', 'Off route', 'No directions. Use the map.');

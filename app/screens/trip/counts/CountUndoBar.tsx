@@ -6,12 +6,17 @@ import { UndoBar } from '@/components/UndoBar';
 import { UNDO_WINDOW_MS } from '@/constants/timing';
 import { useAgency, useDriverServices } from '@/context/services';
 
-/** Offers to undo the last Board, Alight or fare tap, while that is possible. */
-export function CountUndoBar({ style }: { style?: ViewStyle }) {
+interface CountUndoBarProps {
+  kinds: CountEventRecord['kind'][];
+  style?: ViewStyle;
+}
+
+/** Offers to undo the last count, if it is of one of `kinds`, while that is possible. */
+export function CountUndoBar({ kinds, style }: CountUndoBarProps) {
   const { counts } = useDriverServices();
   const { fareTypes } = useAgency();
   const event = useStore(counts.store, (state) => state.undoableCount);
-  if (!event) return null;
+  if (!event || !kinds.includes(event.kind)) return null;
 
   return (
     <UndoBar

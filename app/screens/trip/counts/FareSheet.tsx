@@ -52,7 +52,7 @@ export function FareSheet(props: { isOpen: boolean; onClose(): void }) {
         <AppText color="textSecondary" align="center">
           Each tap adds one fare.
         </AppText>
-        <CountUndoBar style={StyleSheet.absoluteFill} />
+        <CountUndoBar kinds={['fare']} style={StyleSheet.absoluteFill} />
       </View>
     </Sheet>
   );
@@ -77,17 +77,22 @@ function FareTile({ fareType: { code, label } }: { fareType: FareType }) {
       aria-label={`${label} fare, ${fareCount}`}
       isSelected={isLastAdded}
       onPress={addFare}
-      style={[styles.tile, isShort && styles.shortTile]}
+      style={[styles.tile, isShort ? styles.shortTile : styles.tallTile]}
     >
-      <View style={styles.tileTop}>
-        <Icon name={FARE_ICONS[code] ?? 'ticket-outline'} size={28} color="primary" />
-        <AppText variant="headline" isNumeric>
+      <AppText
+        variant={isShort ? 'subtitle' : 'title'}
+        weight="bold"
+        numberOfLines={2}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      <View style={styles.countRow}>
+        {!isShort && <Icon name={FARE_ICONS[code] ?? 'ticket-outline'} size={28} color="primary" />}
+        <AppText variant={isShort ? 'title' : 'headline'} isNumeric>
           {fareCount}
         </AppText>
       </View>
-      <AppText variant={isShort ? 'subtitle' : 'title'} weight="bold" numberOfLines={2}>
-        {label}
-      </AppText>
     </Tile>
   );
 }
@@ -97,13 +102,17 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
-    minHeight: 112,
-    alignItems: 'stretch',
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.gutter,
+  },
+  tallTile: {
+    minHeight: 112,
+    flexDirection: 'column-reverse',
+    alignItems: 'stretch',
     paddingVertical: 14,
   },
-  shortTile: { flexBasis: '20%', minHeight: 0, paddingVertical: SPACING.sm },
-  tileTop: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  shortTile: { flexDirection: 'row', paddingHorizontal: SPACING.md },
+  label: { flexShrink: 1 },
+  countRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   undoSlot: { justifyContent: 'center', borderRadius: RADII.card },
 });

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { MapCamera, MapCameraMove, MapCanvasProps } from '@/context/mapCanvas';
 import { useAppTheme } from '@/context/theme';
 import type { ActiveRun } from '@/services/trip/tripRun';
+import { toLatLon } from '@/utils/geometry';
 import { roundToStep } from '@/utils/units';
 
 import {
@@ -41,7 +42,7 @@ export function MapScene(props: MapSceneProps) {
   const camera = useCamera(subject, viewport, cameraMode);
   const [manualZoom, setManualZoom] = useState(INITIAL_ZOOM);
   const zoom = roundToStep(camera?.zoom ?? manualZoom, ZOOM_STEP);
-  const isFollowing = cameraMode === 'follow' && subject.pose !== null;
+  const isFollowing = cameraMode === 'follow' && subject.pose !== null && !subject.unguidedStop;
   const sources = useMapSources(subject, { baseMapUri, zoom, isFollowing });
 
   function handleCameraMove(move: MapCameraMove) {
@@ -66,14 +67,16 @@ export function MapScene(props: MapSceneProps) {
 }
 
 function useCamera(subject: MapSubject, viewport: MapViewport, mode: CameraMode): MapCamera | null {
-  const { run, pose, speedMps, reroutePath } = subject;
+  const { run, pose, speedMps, reroutePath, unguidedStop } = subject;
   const distanceToTurnM = subject.turn?.remainingM ?? null;
   const isMotionReduced = useReducedMotion();
 
-  const followCamera = useMemo(
-    () => pose && createFollowCamera({ pose, speedMps, distanceToTurnM }, viewport),
-    [pose, speedMps, distanceToTurnM, viewport],
-  );
+  const followCamera = useMemo(() => {
+    if (!pose) return null;
+    // The route is usually behind a lost bus, where the pitched camera would not show it.
+    if (unguidedStop) return createOverviewCamera([pose.point, toLatLon(unguidedStop)], viewport);
+    return createFollowCamera({ pose, speedMps, distanceToTurnM }, viewport);
+  }, [pose, speedMps, distanceToTurnM, unguidedStop, viewport]);
   const overviewCamera = useMemo(() => {
     const points = [...(run.route?.path.points ?? []), ...(reroutePath?.points ?? [])];
     return points.length > 0 ? createOverviewCamera(points, viewport) : null;

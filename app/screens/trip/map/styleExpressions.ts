@@ -1,8 +1,10 @@
+import type { MapLayer } from '@/context/mapCanvas';
+
 export const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' };
 
 /** Selects the features whose `kind` property is one of `kinds`. */
-export function matchKind(...kinds: string[]) {
-  return ['match', ['get', 'kind'], kinds, true, false] as const;
+export function matchKind(...kinds: string[]): MapLayer['filter'] {
+  return ['match', ['get', 'kind'], kinds, true, false];
 }
 
 /** Interpolates between values, given as `{zoom: value}` with integer zoom levels. */

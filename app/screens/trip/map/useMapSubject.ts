@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useDriverServices } from '@/context/services';
 import type { GuidanceState } from '@/services/guidance';
+import type { PreparedStop } from '@/services/tracking';
 import type { ActiveRun } from '@/services/trip/tripRun';
 import type { Path } from '@/utils/geometry';
 
@@ -32,6 +33,8 @@ export interface MapSubject {
   nextStopIndex: number;
   reroutePath: Path | null;
   turn: Turn | null;
+  /** The next stop, while the bus is off the route with no directions back to it. */
+  unguidedStop: PreparedStop | null;
 }
 
 export function useMapSubject(run: ActiveRun): MapSubject {
@@ -52,6 +55,8 @@ export function useMapSubject(run: ActiveRun): MapSubject {
   // Halfway through the coming movement, the color boundary stays hidden under the vehicle marker.
   const boundaryLeadM = fix && routePath ? getDistancePerFixM(fix) / 2 : 0;
 
+  const isUnguided = tracker?.status === 'off_route' && guidance.mode === 'unavailable';
+
   return {
     run,
     pose,
@@ -60,6 +65,7 @@ export function useMapSubject(run: ActiveRun): MapSubject {
     nextStopIndex: tracker?.nextStopIndex ?? 0,
     reroutePath: reroute?.path ?? null,
     turn: getTurn(guidance),
+    unguidedStop: (isUnguided && run.route?.stops[tracker.nextStopIndex]) || null,
   };
 }
 

@@ -77,8 +77,8 @@ export function getDistanceToNextStopM(
   const stop = route.stops[tracker.nextStopIndex];
   if (!stop || !tracker.lastFix) return null;
   if (guidance.mode === 'reroute') return guidance.path.lengthM - guidance.distanceAlongM;
-  if (tracker.status === 'on_route' && route.hasShape) {
-    return stop.distanceAlongM - tracker.distanceAlongM;
-  }
-  return getDistanceM(toLatLon(tracker.lastFix), toLatLon(stop));
+  const straightM = getDistanceM(toLatLon(tracker.lastFix), toLatLon(stop));
+  const isOnRoute = tracker.status === 'on_route' && route.hasShape;
+  // A stop that lies off the line is still some way off when the bus is level with it.
+  return isOnRoute ? Math.max(straightM, stop.distanceAlongM - tracker.distanceAlongM) : straightM;
 }
