@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.lg,
   },
-  short: { paddingVertical: SPACING.sm },
+  short: { paddingTop: SPACING.gutter, paddingBottom: SPACING.xs },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -68,7 +68,10 @@ export function ScreenFrame({
       <View style={[styles.fill, styles.panes]}>
         {isSplit && (
           <View
-            style={[styles.introPane, { paddingLeft: insets.left, borderColor: colors.border }]}
+            style={[
+              styles.introPane,
+              { paddingLeft: insets.left, paddingBottom: bottomInset, borderColor: colors.border },
+            ]}
           >
             <ScrollView contentContainerStyle={[styles.column, styles.scrollContent]}>
               {intro}

@@ -55,14 +55,21 @@ export function SetPasswordScreen() {
   const returnToSignIn = () => void session.signOut();
   useBackHandler(returnToSignIn);
 
+  const intro = (
+    <View style={styles.group}>
+      <AppText variant="headline" role="heading" maxScale={1}>
+        Choose your password
+      </AppText>
+      <AppText color="textSecondary">It replaces your temporary password.</AppText>
+    </View>
+  );
   return (
-    <ScreenFrame title="Set password" onBack={returnToSignIn} contentStyle={styles.content}>
-      <View style={styles.group}>
-        <AppText variant="headline" role="heading">
-          Choose your password
-        </AppText>
-        <AppText color="textSecondary">It replaces the temporary one from your agency.</AppText>
-      </View>
+    <ScreenFrame
+      title="Set password"
+      onBack={returnToSignIn}
+      intro={intro}
+      contentStyle={styles.content}
+    >
       <PasswordField
         control={control}
         name="newPassword"

@@ -34,8 +34,8 @@ export const ALERT_PRESENTATIONS: Record<
   },
   resolved: {
     icon: 'check-circle-outline',
-    title: 'Dispatch resolved your alert',
-    detail: 'Use SOS again if you still need help.',
+    title: 'Alert resolved',
+    detail: 'Dispatch closed it. Use SOS again if you still need help.',
   },
 };
 

@@ -111,7 +111,7 @@ function NextTripCard({
       time={formatTime(trip.startsAtMs, timezone)}
       leading={<RouteBadge {...trip.route} />}
       title={getTripTitle(trip)}
-      detail={`From ${trip.originName} · ${formatCount(trip.stopCount, 'stop')}`}
+      detail={`${formatCount(trip.stopCount, 'stop')} from ${trip.originName}`}
       action={{ label: 'Start trip', icon: 'navigation', onPress: onStart }}
     />
   );

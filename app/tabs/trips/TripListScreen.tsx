@@ -33,7 +33,7 @@ function describeTracking(access: LocationAccess | null): string {
 export function TripListScreen() {
   const { schedule, trip, inspections, location } = useDriverServices();
   const { vehicle, block } = useOpenShift();
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isTablet } = useWindowLayout();
   const trips = useStore(schedule.store, (state) => state.trips);
   const runs = useStore(trip.store, (state) => state.runs);
   const isLocked = useStore(inspections.store, (state) => state.tripBlocker !== null);
@@ -57,6 +57,8 @@ export function TripListScreen() {
   };
 
   const nextStepCard = <NextStepCard tripList={tripList} nowMs={nowMs} actions={actions} />;
+  const shiftButtons = <ShiftButtons actions={actions} />;
+  const hasButtonsUnderCard = isLandscape && isTablet;
   const listHeader = (
     <>
       {!isLandscape && nextStepCard}
@@ -74,8 +76,15 @@ export function TripListScreen() {
       title={block?.name ?? 'Trips'}
       subtitle={`Bus ${vehicle.fleetNumber} · ${describeTracking(access)}`}
       isScrollable={false}
-      intro={isLandscape && nextStepCard}
-      footer={<ShiftButtons actions={actions} />}
+      intro={
+        isLandscape && (
+          <>
+            {nextStepCard}
+            {hasButtonsUnderCard && shiftButtons}
+          </>
+        )
+      }
+      footer={!hasButtonsUnderCard && shiftButtons}
     >
       <FlashList
         data={isShowingEarlier ? rows : currentRows}

@@ -41,7 +41,7 @@ scene('emergency', async ({ page, driver, device, dispatcher, capture }) => {
   await capture('emergency-delivered', { isMainScreen: true });
 
   await dispatcher.resolveAlert();
-  await expect(page.getByRole('heading', { name: 'Dispatch resolved' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Alert resolved' })).toBeVisible();
   await capture('emergency-resolved', { isMainScreen: true });
 
   await sendSosByTap(page);

@@ -140,6 +140,30 @@ scene('end shift', async ({ page, driver, device, capture }) => {
   await driver.submitInspection({ odometer: '48402' });
   await capture('end-shift', { isMainScreen: true });
 
-  await clickButton(page, 'Swipe to end shift');
+  const thumb = (await page.getByTestId('SwipeThumb').boundingBox())!;
+  const thumbY = thumb.y + thumb.height / 2;
+  await page.mouse.move(thumb.x + thumb.width / 2, thumbY);
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize()!.width - 2, thumbY, { steps: 8 });
+  await page.mouse.up();
+  await expect(page.getByText('Shift ended')).toBeVisible();
   await capture('shift-ended');
+});
+
+scene('device faults', async ({ page, driver, capture }) => {
+  await driver.goToTripList();
+  await capture('storage-failure', {
+    prepareState: () =>
+      page.evaluate(() =>
+        window.previewDevice!.services.storageStore.setState({ hasWriteFailed: true }),
+      ),
+  });
+
+  // A trip list of null makes the screen throw while rendering.
+  await page.evaluate(() => {
+    const { driverServices } = window.previewDevice!.services.store.getState();
+    driverServices!.schedule.store.setState({ trips: null as never });
+  });
+  await expect(page.getByText('This screen stopped working')).toBeVisible();
+  await capture('recovery');
 });
