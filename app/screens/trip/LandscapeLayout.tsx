@@ -54,7 +54,7 @@ export function LandscapeLayout({ run, controls }: { run: ActiveRun; controls: R
             onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
           >
             <TurnBanner run={run} width={bannerWidth} headlineEndInset={0} />
-            <StepPreview variant="row" />
+            <StepPreview run={run} variant="row" />
             <StatusBanners />
           </View>
           <TripNotices />

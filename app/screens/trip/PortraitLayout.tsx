@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StatusBanners } from '@/components/StatusBanners';
-import { SPACING, TARGET_SIZES } from '@/constants/theme';
+import { RADII, SPACING, TARGET_SIZES } from '@/constants/theme';
 import { usePlatform } from '@/context/services';
 import { useAppTheme } from '@/context/theme';
 import { useReserveTop } from '@/hooks/useReserveTop';
@@ -13,6 +13,7 @@ import type { ActiveRun } from '@/services/trip/tripRun';
 import { StepPreview } from './banner/StepPreview';
 import { TripNotices } from './banner/TripNotices';
 import { TurnBanner } from './banner/TurnBanner';
+import { RunTotals } from './counts/RunTotals';
 import { MAP_LOGO_HEIGHT, TripMap } from './map/TripMap';
 import { PANEL_HANDLE_HEIGHT, StopPanel } from './stops/StopPanel';
 import { SUMMARY_ROW_HEIGHT } from './stops/StopRow';
@@ -23,6 +24,7 @@ import { UndoBars } from './UndoBars';
 const MIN_TALL_WINDOW_HEIGHT = 720;
 /** The strip of map that stays visible above the expanded panel. */
 const MAP_STRIP_HEIGHT = 68;
+const TOTALS_PANEL_HEIGHT = 88;
 
 /** The turn banner, the map under its stop panel, and the controls, from top to bottom. */
 export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: ReactNode }) {
@@ -40,7 +42,7 @@ export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: Re
   const summaryHeight = isTall
     ? CURRENT_ROW_HEIGHTS.short + 2 * SUMMARY_ROW_HEIGHT
     : CURRENT_ROW_HEIGHTS.tall;
-  const panelHeight = run.trip ? PANEL_HANDLE_HEIGHT + summaryHeight : 0;
+  const panelHeight = run.trip ? PANEL_HANDLE_HEIGHT + summaryHeight : TOTALS_PANEL_HEIGHT;
 
   return (
     <View style={[styles.screen, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
@@ -58,12 +60,12 @@ export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: Re
       >
         <TripMap run={run} insetBottom={panelHeight} />
         <View style={styles.mapCorner}>
-          <StepPreview variant="tab" />
+          <StepPreview run={run} variant="tab" />
           <View style={styles.notices}>
             <TripNotices />
           </View>
         </View>
-        {run.trip && (
+        {run.trip ? (
           <StopPanel
             run={run}
             width={width}
@@ -75,6 +77,10 @@ export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: Re
             isExpanded={isListExpanded}
             onExpandedChange={setIsListExpanded}
           />
+        ) : (
+          <View style={[styles.totalsPanel, { backgroundColor: colors.background }]}>
+            <RunTotals />
+          </View>
         )}
         <UndoBars
           bottom={isListExpanded && run.trip ? SPACING.sm : panelHeight + MAP_LOGO_HEIGHT}
@@ -89,5 +95,13 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   mapArea: { flex: 1, overflow: 'hidden' },
   mapCorner: { marginRight: TARGET_SIZES.minimum + SPACING.lg, pointerEvents: 'none' },
+  totalsPanel: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: TOTALS_PANEL_HEIGHT,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
   notices: { marginLeft: SPACING.md },
 });

@@ -178,8 +178,18 @@ scene('trip with long names', async ({ page, driver, device, capture }) => {
   await capture('trip-long-names-list', { ...MAIN_MAP, prepareState: () => openStopList(page) });
 });
 
+/** Runs in the page. */
+function disableWebGl() {
+  const { getContext } = HTMLCanvasElement.prototype;
+  Object.assign(HTMLCanvasElement.prototype, {
+    getContext(this: HTMLCanvasElement, type: string, options: unknown) {
+      return type.startsWith('webgl') ? null : getContext.call(this, type, options);
+    },
+  });
+}
+
 scene('trip without map or guidance', async ({ page, driver, device, capture }) => {
-  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  await page.addInitScript(disableWebGl);
   await page.route('**/guidance', (route) => route.fulfill({ status: 503 }));
   await page.reload();
   await driver.goToTripRun();

@@ -4,27 +4,28 @@ import type { Lane, Step } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { RADII, SPACING, TEXT_SCALES } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
+import type { ActiveRun } from '@/services/trip/tripRun';
 
-import { useGuidance, useHasReachedLastStop } from '../useTripRun';
 import { LaneArrow, ManeuverArrow } from './ManeuverArrow';
+import { useBannerContent } from './useBannerContent';
 
 const MAX_LANES_DISTANCE_M = 300;
 const LANE_ARROW_SIZE = 34;
 
 interface StepPreviewProps {
+  run: ActiveRun;
   /** A `row` spans the banner and names the street. A `tab` hangs from its left corner. */
   variant: 'row' | 'tab';
 }
 
 /** The lanes for the coming turn or, without any, the turn that follows closely after it. */
-export function StepPreview({ variant }: StepPreviewProps) {
+export function StepPreview({ run, variant }: StepPreviewProps) {
   const { colors } = useAppTheme();
-  const guidance = useGuidance();
-  const hasReachedLastStop = useHasReachedLastStop();
-  if (!('step' in guidance) || hasReachedLastStop) return null;
+  const content = useBannerContent(run);
+  if (content.kind !== 'maneuver') return null;
 
-  const { step, followingStep, distanceToStepM } = guidance;
-  const hasLanes = step.lanes.length > 1 && distanceToStepM <= MAX_LANES_DISTANCE_M;
+  const { step, followingStep, distanceM } = content;
+  const hasLanes = step.lanes.length > 1 && distanceM <= MAX_LANES_DISTANCE_M;
   const frameStyle = [styles.frame, styles[variant], { backgroundColor: colors.bannerSecondary }];
 
   if (hasLanes) {

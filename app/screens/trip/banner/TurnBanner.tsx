@@ -12,9 +12,8 @@ import type { ActiveRun } from '@/services/trip/tripRun';
 import { formatDistance } from '@/utils/units';
 
 import { estimateTextWidth } from '../textFit';
-import { useGpsSignal, useGuidance, useHasReachedLastStop, useIsOffRoute } from '../useTripRun';
-import { selectBannerContent } from './bannerContent';
 import { ManeuverArrow } from './ManeuverArrow';
+import { useBannerContent } from './useBannerContent';
 
 const BANNER_SIZES = {
   phone: { icon: 64, gap: 12, headlineHeight: 54, street: 'titleLarge', padding: 12 },
@@ -33,13 +32,7 @@ interface TurnBannerProps extends BannerFrame {
 
 /** The next maneuver or, without one, the reason. The parent draws the dark background. */
 export function TurnBanner({ run, ...frame }: TurnBannerProps) {
-  const content = selectBannerContent({
-    run,
-    guidance: useGuidance(),
-    gpsSignal: useGpsSignal(),
-    isOffRoute: useIsOffRoute(),
-    hasReachedLastStop: useHasReachedLastStop(),
-  });
+  const content = useBannerContent(run);
   return content.kind === 'maneuver' ? (
     <ManeuverBanner step={content.step} distanceM={content.distanceM} frame={frame} />
   ) : (

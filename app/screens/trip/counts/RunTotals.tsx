@@ -37,9 +37,15 @@ const styles = StyleSheet.create({
   row: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'flex-start',
     gap: SPACING.sm,
     padding: SPACING.md,
+    paddingBottom: 0,
   },
-  total: { flex: 1, alignItems: 'center', padding: SPACING.sm, borderRadius: RADII.card },
+  total: {
+    flex: 1,
+    maxHeight: 132,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.large,
+  },
 });

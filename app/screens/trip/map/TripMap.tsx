@@ -37,13 +37,15 @@ export const TripMap = memo(function TripMap(props: TripMapProps) {
   const [cameraMode, selectCameraMode] = useCameraMode();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
 
+  const [hasCanvasFailed, setHasCanvasFailed] = useState(false);
+
   const viewport = useMemo(() => {
     const right = TARGET_SIZES.minimum;
     const insets = { top: bannerBottom, right, bottom: insetBottom, left: insetLeft };
     return layout && { width: layout.width, height: layout.height, insets };
   }, [layout, bannerBottom, insetBottom, insetLeft]);
   const isOverview = cameraMode === 'overview';
-  const mapUnavailable = <MapUnavailable top={bannerBottom} bottom={insetBottom} />;
+  const hasMap = MapCanvas !== null && !hasCanvasFailed;
 
   return (
     <View
@@ -51,10 +53,10 @@ export const TripMap = memo(function TripMap(props: TripMapProps) {
       style={[styles.map, { backgroundColor }]}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setLayout(nativeEvent.layout)}
     >
-      {!MapCanvas && mapUnavailable}
-      {MapCanvas && viewport && (
+      {!hasMap && <MapUnavailable top={bannerBottom} bottom={insetBottom} />}
+      {hasMap && viewport && (
         // The key remounts the canvas, whose URI sources are fixed while it is mounted.
-        <ErrorBoundary key={baseMapUri} fallback={mapUnavailable}>
+        <ErrorBoundary key={baseMapUri} fallback={null} onError={() => setHasCanvasFailed(true)}>
           <MapScene
             MapCanvas={MapCanvas}
             run={run}
@@ -78,7 +80,7 @@ export const TripMap = memo(function TripMap(props: TripMapProps) {
         <MapControls
           isOverview={isOverview}
           onToggleOverview={
-            MapCanvas && run.route
+            hasMap && run.route
               ? () => selectCameraMode(isOverview ? 'follow' : 'overview')
               : undefined
           }

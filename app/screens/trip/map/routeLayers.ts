@@ -77,6 +77,7 @@ export function createStopLayers(colors: MapColors): MapLayer[] {
       id: 'stop',
       type: 'circle',
       source: 'stops',
+      layout: { 'circle-sort-key': matchStopKind({ next: 2, upcoming: 1, passed: 0 }) },
       paint: {
         'circle-color': colors.marker,
         'circle-radius': interpolateByZoom({

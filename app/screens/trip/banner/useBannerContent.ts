@@ -1,28 +1,23 @@
 import type { Step } from '@/api/types';
 import type { IconName } from '@/components/Icon';
-import type { GuidanceState } from '@/services/guidance';
 import type { ActiveRun } from '@/services/trip/tripRun';
 
-import type { GpsSignal } from '../useTripRun';
+import { useGpsSignal, useGuidance, useHasReachedLastStop, useIsOffRoute } from '../useTripRun';
 
 type BannerContent =
-  | { kind: 'maneuver'; step: Step; distanceM: number }
+  | { kind: 'maneuver'; step: Step; distanceM: number; followingStep: Step | null }
   | { kind: 'status'; icon: IconName; title: string; detail: string };
-
-interface BannerInput {
-  run: ActiveRun;
-  guidance: GuidanceState;
-  gpsSignal: GpsSignal;
-  isOffRoute: boolean;
-  hasReachedLastStop: boolean;
-}
 
 function createStatus(icon: IconName, title: string, detail: string): BannerContent {
   return { kind: 'status', icon, title, detail };
 }
 
-export function selectBannerContent(input: BannerInput): BannerContent {
-  const { run, guidance, gpsSignal, isOffRoute, hasReachedLastStop } = input;
+export function useBannerContent(run: ActiveRun): BannerContent {
+  const guidance = useGuidance();
+  const gpsSignal = useGpsSignal();
+  const isOffRoute = useIsOffRoute();
+  const hasReachedLastStop = useHasReachedLastStop();
+
   if (hasReachedLastStop) {
     return createStatus('flag-checkered', 'Last stop', 'End the trip when ready.');
   }
@@ -31,7 +26,8 @@ export function selectBannerContent(input: BannerInput): BannerContent {
   }
   if (!run.trip) return createStatus('bus', 'Free run', 'Unscheduled service');
   if ('step' in guidance) {
-    return { kind: 'maneuver', step: guidance.step, distanceM: guidance.distanceToStepM };
+    const { step, distanceToStepM, followingStep } = guidance;
+    return { kind: 'maneuver', step, distanceM: distanceToStepM, followingStep };
   }
   if (guidance.mode === 'rerouting') {
     return createStatus('routes', 'Rerouting…', 'Finding a way back.');
