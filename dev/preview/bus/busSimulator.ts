@@ -160,7 +160,6 @@ export function createBusSimulator(options: BusSimulatorOptions) {
 
   return {
     start: () => void runLiveLoop(Date.now()),
-    getLine,
     requireLine,
     /** Keeps the bus where it is until `work` settles. */
     runExclusive: (work: () => Promise<void>) => mutex.runExclusive(work),

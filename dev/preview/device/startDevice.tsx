@@ -86,5 +86,5 @@ export async function startDevice(): Promise<void> {
   const controls = createDeviceControls({ store, services, database, pushChannel, busControls });
   await services.waitUntilSettled();
   simulator.start();
-  window.previewDevice = { controls, store, services, getLine: simulator.getLine };
+  window.previewDevice = { controls, store, services, getLine: lineSource.getLine };
 }

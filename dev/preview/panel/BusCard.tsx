@@ -2,26 +2,30 @@ import { useStore } from 'zustand';
 
 import { formatTimeWithSeconds, MINUTE_MS } from '@/utils/time';
 
-import { isOnExcursion } from '../bus/busMotion';
-import type { DeviceState } from '../device/deviceStore';
+import { getBusPose, getLeg, isOnExcursion, type Bus } from '../bus/busMotion';
+import type { Line } from '../bus/busSimulator';
+import { isOffRoute } from '../bus/excursions';
 import type { PreviewDevice } from './DeviceFrame';
 import { ActionButton, ActionSelect, PanelCard, SegmentedControl, Tag } from './parts';
 
 const SPEED_LABELS = { '1': '1×', '2': '2×', '5': '5×', '20': '20×' };
 const KPH_PER_MPS = 3.6;
 
-function describePosition({ bus }: DeviceState, stopNames: string[]): string {
-  if (stopNames.length === 0) return 'Loading the timetable…';
-  if (isOnExcursion(bus)) return `Leaving the route after ${stopNames[bus.lastStopIndex]}`;
+function describePosition(bus: Bus, line: Line | null): string {
+  if (!line) return 'Loading the timetable…';
+  const { route, stopNames } = line;
+  if (isOffRoute(route, getBusPose(route, bus).point)) return 'Off the route';
   if (bus.distanceFromStopM === 0) return `At ${stopNames[bus.lastStopIndex]}`;
-  return `To ${stopNames[bus.lastStopIndex + 1]}`;
+  return `To ${stopNames[getLeg(route, bus).toStopIndex]}`;
 }
 
 export function BusCard({ device, timezone }: { device: PreviewDevice; timezone: string }) {
   const { controls } = device;
-  const state = useStore(device.store);
-  const { bus, playback, speedFactor, tunnelExitAtMs } = state;
-  const stopNames = device.getLine()?.stopNames ?? [];
+  const { bus, playback, speedFactor, tunnelExitAtMs, lineId } = useStore(device.store);
+  const currentLine = device.getLine();
+  // The bus moves onto a new line with its next fix.
+  const line = currentLine?.id === lineId ? currentLine : null;
+  const stopNames = line?.stopNames ?? [];
   const nowMs = controls.getNowMs();
   const isPlaying = playback === 'playing';
 
@@ -39,7 +43,7 @@ export function BusCard({ device, timezone }: { device: PreviewDevice; timezone:
     >
       <div className="readout">
         <div className="row">
-          <strong className="fill">{describePosition(state, stopNames)}</strong>
+          <strong className="fill">{describePosition(bus, line)}</strong>
           {nowMs < tunnelExitAtMs && <Tag label="In a tunnel" tone="warning" />}
           {bus.excursion && !isOnExcursion(bus) && <Tag label="Wrong way ahead" tone="warning" />}
           <span>{isPlaying ? Math.round(bus.speedMps * KPH_PER_MPS) : 0} km/h</span>
