@@ -71,6 +71,13 @@ export function TripListScreen() {
     </>
   );
 
+  function renderListFooter() {
+    if (block) return <ScheduleFooter onChangeBlock={actions.openBlockList} />;
+    // In portrait, the card above the list already says that there is no block.
+    if (!isLandscape) return null;
+    return <EmptyState icon="calendar-blank-outline" tone="neutral" title="No scheduled trips" />;
+  }
+
   return (
     <ScreenFrame
       title={block?.name ?? 'Trips'}
@@ -93,13 +100,7 @@ export function TripListScreen() {
           <TripRow {...item} isLocked={isLocked} onPress={() => actions.selectRow(item)} />
         )}
         ListHeaderComponent={listHeader}
-        ListFooterComponent={
-          block ? (
-            <ScheduleFooter onChangeBlock={actions.openBlockList} />
-          ) : (
-            <EmptyState icon="calendar-blank-outline" tone="neutral" title="No scheduled trips" />
-          )
-        }
+        ListFooterComponent={renderListFooter()}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={isLandscape ? styles.sideList : styles.list}
       />
