@@ -149,3 +149,44 @@ describe('an alert', () => {
     await expect.poll(() => getPhase(terminal)).toBe('resolved');
   });
 });
+
+test('an alert whose cancel was sent but not stored shows as cancelled after a restart', async () => {
+  const terminal = await startConnectedShift();
+  await terminal.getServices().emergency.raiseAlert();
+  await expect.poll(terminal.countUnsentRows).toBe(0);
+  terminal.device.disk.state.isFull = true;
+  await terminal.getServices().emergency.cancelAlert();
+  await expect.poll(() => getPhase(terminal)).toBe('cancelled');
+
+  await terminal.restartApp();
+
+  await expect.poll(() => getPhase(terminal)).toBe('cancelled');
+});
+
+describe('an alert that is still open from the previous shift', () => {
+  async function startNextShift(terminal) {
+    await terminal.submitInspection('post');
+    await terminal.getServices().shift.endShift();
+    await terminal.startShift();
+  }
+
+  test('is no longer shown once it is delivered', async () => {
+    const terminal = await startConnectedShift();
+    await terminal.getServices().emergency.raiseAlert();
+    await expect.poll(() => getPhase(terminal)).toBe('delivered');
+
+    await startNextShift(terminal);
+
+    expect(getAlert(terminal)).toBeNull();
+  });
+
+  test('does not keep SOS from raising a new one', async () => {
+    const terminal = await startConnectedShift();
+    terminal.setOffline();
+    await terminal.getServices().emergency.raiseAlert();
+    await startNextShift(terminal);
+    terminal.setOnline();
+
+    expect(await raiseAndReceive(terminal)).toMatchObject({ shiftId: terminal.getShiftId() });
+  });
+});

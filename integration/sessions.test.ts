@@ -111,6 +111,20 @@ describe('a driver disabled mid-shift', () => {
   });
 });
 
+test("a previous driver's late response does not let a temporary password in", async () => {
+  const terminal = await server.createTerminal();
+  const { session } = terminal.getApp();
+  const { agency } = session.getSession();
+  const newDriver = await server.createDriver();
+  await server.queryRows('update users set must_set_password = true where id = $1', [newDriver.id]);
+  await session.signOut();
+  await terminal.signIn(newDriver);
+
+  await session.updateAgency(agency);
+
+  expect(session.store.getState().status).toBe('must_set_password');
+});
+
 describe('sign-out', () => {
   async function endShiftOffline(work) {
     const terminal = await server.createTerminal();
@@ -127,6 +141,18 @@ describe('sign-out', () => {
     await terminal.startShift();
 
     expect(await checkSignOut(terminal.getServices())).toBe('shift_open');
+  });
+
+  test('is refused when a shift starts while the queue uploads', async () => {
+    const terminal = await server.createTerminal();
+    const services = terminal.getServices();
+
+    const [check] = await Promise.all([
+      checkSignOut(services),
+      services.shift.startShift(terminal.vehicle, null),
+    ]);
+
+    expect(check).toBe('shift_open');
   });
 
   test('is refused while an alert is unsent', async () => {

@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
+import { completeDownloads } from '@/services/serverEvents';
+
 import { useServer } from './support/useServer';
 
 const server = await useServer();
@@ -94,6 +96,42 @@ describe('a trip run', () => {
     await expect.poll(getMode).toBe('route');
   });
 
+  test('shows guidance that arrives before the first fix', async () => {
+    const terminal = await server.createTerminal();
+    terminal.network.state.chooseFault = ({ url }) =>
+      url.endsWith('/guidance') ? 'drop_request' : 'none';
+    await terminal.startFirstTrip();
+    terminal.network.setOutage('none');
+
+    await completeDownloads(terminal.getServices());
+
+    expect(terminal.getServices().guidance.store.getState().mode).toBe('route');
+  });
+
+  test('is abandoned when its shift ends', async () => {
+    const terminal = await startTrip();
+    const runId = getTripState(terminal).run.id;
+    await terminal.submitInspection('post');
+
+    await terminal.getServices().shift.endShift();
+
+    await terminal.getServices().sync.uploadNow();
+    expect(await server.queryRows('select status from trip_runs where id = $1', [runId])).toEqual([
+      { status: 'abandoned' },
+    ]);
+  });
+
+  test('keeps tracking after one fix that is dated 50 s ahead', async () => {
+    const terminal = await startTrip();
+    await driveTo(terminal, 100);
+    const [fix] = terminal.createTripFixes(10);
+    await terminal.device.deliverFixes([{ ...fix, timestampMs: fix.timestampMs + 50_000 }]);
+
+    await driveTo(terminal, 400);
+
+    expect(getTripState(terminal).tracker.distanceAlongM).toBeGreaterThan(350);
+  });
+
   test('after the post-trip inspection needs another one before the shift ends', async () => {
     const terminal = await startTrip();
     const { trip, shift } = terminal.getServices();
@@ -175,16 +213,34 @@ describe('messages', () => {
   });
 });
 
-test('an assignment made while disconnected replaces the trip list', async () => {
-  const terminal = await startTrip();
-  terminal.setOffline();
-  await server.dispatch.POST('/dispatch/assignments', {
-    body: { driverId: terminal.driver.id, blockId: '4A', serviceDate: terminal.block.serviceDate },
+describe('an assignment', () => {
+  const assignBlock = ({ driver, block }, blockId) =>
+    server.dispatch.POST('/dispatch/assignments', {
+      body: { driverId: driver.id, blockId, serviceDate: block.serviceDate },
+    });
+
+  test('made while disconnected replaces the trip list', async () => {
+    const terminal = await startTrip();
+    terminal.setOffline();
+    await assignBlock(terminal, '4A');
+
+    terminal.setOnline();
+
+    await expect
+      .poll(() => terminal.getServices().schedule.store.getState().trips[0]?.route.shortName)
+      .toBe('4');
   });
 
-  terminal.setOnline();
+  test('is announced once when several requests return it', async () => {
+    const terminal = await startTrip();
+    const { assignments, scope } = terminal.getServices();
+    const notices = [];
+    scope.notices.subscribe((notice) => notices.push(notice));
+    terminal.network.silenceSockets();
+    await assignBlock(terminal, '4A');
 
-  await expect
-    .poll(() => terminal.getServices().schedule.store.getState().trips[0]?.route.shortName)
-    .toBe('4');
+    await Promise.all(Array.from({ length: 5 }, assignments.fetchAssignments));
+
+    expect(notices).toEqual([{ type: 'assignment', blockName: 'Block 4A' }]);
+  });
 });

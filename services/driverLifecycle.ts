@@ -37,10 +37,11 @@ async function handleShiftStart(services: DriverServices) {
 }
 
 function followShift(services: DriverServices) {
-  const { shift, location, schedule, sync } = services;
+  const { shift, location, schedule, sync, emergency } = services;
   return shift.store.subscribe(async ({ shift: current }, { shift: previous }) => {
     if (current?.id !== previous?.id) {
       void location.refreshUpdates();
+      if (current) emergency.discardPreviousAlert();
       await loadShiftState(services);
       void (current ? handleShiftStart(services) : sync.uploadNow());
     } else if (current?.block !== previous?.block) {
@@ -119,10 +120,11 @@ export function startDriverServices(services: DriverServices): () => Promise<voi
 /** Tries to upload the queue, then says whether the driver may sign out. */
 export async function checkSignOut(services: DriverServices): Promise<SignOutCheck> {
   const { shift, sync, emergency, inspections } = services;
-  if (shift.getShift()) return 'shift_open';
   const uploads = Promise.all([emergency.delivery.sendAll(), sync.uploadNow()]);
   await waitAtMost(uploads, SIGN_OUT_UPLOAD_TIMEOUT_MS);
 
+  // Checked after the wait, during which the driver may have started a shift.
+  if (shift.getShift()) return 'shift_open';
   if (emergency.delivery.hasUnsentAlert()) return 'alert_unsent';
   if (await inspections.hasUnsentCriticalFailure()) return 'inspection_unsent';
   const hasWaitingRows = sync.store

@@ -98,7 +98,7 @@ export function createDriverServices(
     applyServerState: (state, shiftId) => applyServerState(services, state, shiftId),
     onShiftClosed: (shiftId) => void closeShift(services, shiftId),
   });
-  const shift = createShiftService(scope);
+  const shift = createShiftService(scope, (): Promise<boolean> => trip.endTrip());
   const inspections = createInspectionsService(scope, shift);
   const schedule = createScheduleService(scope, shift);
   const trip = createTripService(scope, { shift, inspections, schedule });

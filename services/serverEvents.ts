@@ -14,9 +14,8 @@ export async function completeDownloads({ schedule, baseMap, trip }: DriverServi
   await baseMap.completeDownload();
 }
 
-export async function closeShift({ shift, trip, scope }: DriverServices, shiftId: string) {
+export async function closeShift({ shift, scope }: DriverServices, shiftId: string) {
   if (shift.getShift()?.id !== shiftId) return;
-  await trip.endTrip();
   if (await shift.closeShift()) scope.notices.publishNotice({ type: 'shift_closed' });
 }
 

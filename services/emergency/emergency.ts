@@ -66,6 +66,14 @@ export function createEmergencyService(scope: DriverScope, collaborators: Emerge
   const isOwnRow = eq(alerts.driverId, driverId);
   const store = createStore<EmergencyState>(() => ({ alert: null, isMinimized: false }));
   let overdueTimer: ReturnType<typeof setTimeout> | undefined;
+  const showAlert = () => store.setState({ isMinimized: false });
+  const isOfOpenShift = ({ record }: StoredAlert) => record.shift.id === shift.getShift()?.id;
+
+  /** A delivered alert ends with its shift; dispatch keeps it open for as long as it needs. */
+  function discardPreviousAlert() {
+    const { alert } = store.getState();
+    if (alert && !alert.isUnsent && !isOfOpenShift(alert)) store.setState({ alert: null });
+  }
 
   function updateAlert(id: string, getChanges: (alert: EmergencyAlert) => Partial<EmergencyAlert>) {
     const { alert } = store.getState();
@@ -96,8 +104,14 @@ export function createEmergencyService(scope: DriverScope, collaborators: Emerge
     const known = alert.serverState;
     const acknowledgedAt = state.acknowledgedAt ?? known?.acknowledgedAt ?? null;
     const resolvedAt = state.resolvedAt ?? known?.resolvedAt ?? null;
-    if (known?.acknowledgedAt === acknowledgedAt && known.resolvedAt === resolvedAt) return;
-    updateAlert(state.id, () => ({ serverState: { ...state, acknowledgedAt, resolvedAt } }));
+    // A cancel that was delivered but not stored comes back from the server after a restart.
+    const isCancelMissing = state.status === 'cancelled' && !alert.record.cancelledAt;
+    const isKnown = known?.acknowledgedAt === acknowledgedAt && known.resolvedAt === resolvedAt;
+    if (isKnown && !isCancelMissing) return;
+    updateAlert(state.id, ({ record }) => ({
+      record: isCancelMissing ? { ...record, cancelledAt: toInstant(scope.getNowMs()) } : record,
+      serverState: { ...state, acknowledgedAt, resolvedAt },
+    }));
     void saveAlert();
   }
 
@@ -118,10 +132,10 @@ export function createEmergencyService(scope: DriverScope, collaborators: Emerge
     updateAlert(record.id, () => ({ isSaved }));
   }
 
-  /** Raises an alert with the last fix, or shows the one that is already open. */
+  /** Raises an alert with the last fix, or shows the one that this shift already has open. */
   async function raiseAlert() {
     const current = store.getState().alert;
-    if (current && isAlertOpen(current)) return store.setState({ isMinimized: false });
+    if (current && isAlertOpen(current) && isOfOpenShift(current)) return showAlert();
     const currentShift = shift.getShift();
     if (!currentShift) return;
     const { fix } = location.store.getState();
@@ -150,7 +164,9 @@ export function createEmergencyService(scope: DriverScope, collaborators: Emerge
   return {
     store,
     raiseAlert,
+    showAlert,
     applyAlertState,
+    discardPreviousAlert,
     delivery,
 
     async cancelAlert() {
@@ -160,8 +176,6 @@ export function createEmergencyService(scope: DriverScope, collaborators: Emerge
       updateAlert(record.id, () => ({ record, isUnsent: true, attemptCount: 0 }));
       await sendChange(record);
     },
-
-    showAlert: () => store.setState({ isMinimized: false }),
 
     /** Leaves the alert screen: an open alert becomes a red bar, and a finished one is closed. */
     async leaveAlert() {
@@ -178,10 +192,9 @@ export function createEmergencyService(scope: DriverScope, collaborators: Emerge
       );
       if (!row) return;
       const isUnsent = delivery.isUnsent(row.alert.record.id);
-      // A delivered alert ends with its shift; dispatch keeps it open for as long as it needs.
-      if (!isUnsent && row.alert.record.shift.id !== shift.getShift()?.id) return;
       const progress = { attemptCount: 0, isSaved: true, isOverdue: true, isUnsent };
       store.setState({ alert: { ...row.alert, ...progress } });
+      discardPreviousAlert();
     },
 
     stop() {

@@ -50,10 +50,12 @@ export function createLocationService(scope: DriverScope, shift: ShiftService, t
 
   async function recordFix(fix: Fix) {
     const shiftId = getShiftId();
-    if (!shiftId || isSuperseded(fix, store.getState().fix)) return;
-    store.setState({ fix, receivedAtMs: scope.getNowMs() });
+    if (!shiftId) return;
+    const isNewest = !isSuperseded(fix, store.getState().fix);
+    if (isNewest) store.setState({ fix, receivedAtMs: scope.getNowMs() });
+    // The tracker gets the others too: they may show that the newest one was dated ahead.
     await trip.applyFix(fix);
-    if (!isSampleDue(fix, lastSample, trip.store.getState().run !== null)) return;
+    if (!isNewest || !isSampleDue(fix, lastSample, trip.store.getState().run !== null)) return;
     lastSample = fix;
     await saveSample(fix, shiftId);
   }

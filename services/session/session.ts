@@ -130,8 +130,9 @@ export function createSessionService({ send, tokenStorage, database }: SessionOp
     },
 
     async updateAgency(agency: Agency) {
-      const session = getSession();
-      if (session?.agency.id === agency.id) await updateSession({ ...session, agency });
+      const state = store.getState();
+      if (state.status !== 'signed_in' || state.session.agency.id !== agency.id) return;
+      await updateSession({ ...state.session, agency });
     },
 
     /** Signs out unconditionally. A driver's own sign-out goes through `checkSignOut` first. */

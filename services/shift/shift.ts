@@ -19,7 +19,8 @@ export type EndShiftResult = 'ended' | 'inspection_required' | 'not_saved';
 
 export type ShiftService = ReturnType<typeof createShiftService>;
 
-export function createShiftService(scope: DriverScope) {
+/** `endRunningTrip` resolves to whether no trip is left running. */
+export function createShiftService(scope: DriverScope, endRunningTrip: () => Promise<boolean>) {
   const { database, driver, outbox } = scope;
   const store = createStore<{ shift: Shift | null }>(() => ({ shift: null }));
   const mutex = new Mutex();
@@ -68,7 +69,10 @@ export function createShiftService(scope: DriverScope) {
     });
   }
 
-  const closeShift = () => updateShift({ status: 'ended', endedAt: toInstant(scope.getNowMs()) });
+  async function closeShift(): Promise<boolean> {
+    if (!(await endRunningTrip())) return false;
+    return updateShift({ status: 'ended', endedAt: toInstant(scope.getNowMs()) });
+  }
 
   return {
     store,

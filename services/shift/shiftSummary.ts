@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '@/database/database';
 import { incidentReports, tripRuns } from '@/database/schema';
@@ -13,10 +13,8 @@ export interface ShiftSummary extends CountTotals {
 export function readShiftSummary(database: Database, shiftId: string): Promise<ShiftSummary> {
   return database.read(async (queries) => ({
     ...(await readCountTotals(queries, eq(tripRuns.shiftId, shiftId))),
-    tripCount: await queries.$count(
-      tripRuns,
-      and(eq(tripRuns.shiftId, shiftId), ne(tripRuns.status, 'running')),
-    ),
+    // A trip that is still running ends with the shift, so it counts too.
+    tripCount: await queries.$count(tripRuns, eq(tripRuns.shiftId, shiftId)),
     reportCount: await queries.$count(
       incidentReports,
       and(eq(incidentReports.shiftId, shiftId), eq(incidentReports.isSubmitted, true)),

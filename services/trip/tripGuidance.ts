@@ -39,7 +39,7 @@ export function createTripGuidance(scope: DriverScope, collaborators: GuidanceCo
       const stopNames = run.trip.stopTimes.map((stop) => stop.name);
       guidance.startTrip({ route: run.route, guidance: run.guidance, stopNames });
     }
-    if (tracker !== previous.tracker) guidance.updateProgress(tracker);
+    if (run !== previous.run || tracker !== previous.tracker) guidance.updateProgress(tracker);
   });
 
   return guidance;
