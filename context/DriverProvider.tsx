@@ -31,18 +31,22 @@ function createQueryCache(driverId: string) {
 /** Keeps the lists current, so that a shift can start and be inspected offline. */
 function keepListsCurrent(client: QueryClient, services: DriverServices) {
   const { vehicles, checklists, assignments, blocks } = createListQueries(services);
-  function refreshLists() {
-    void client.prefetchQuery({ ...vehicles, staleTime: 0 });
-    void client.prefetchQuery({ ...checklists, staleTime: 0 });
-    void client.prefetchQuery({ ...assignments, staleTime: 0 });
-    void client.prefetchQuery({ ...blocks, staleTime: 0 });
+  function fetchLists(staleTime: number) {
+    void client.prefetchQuery({ ...vehicles, staleTime });
+    void client.prefetchQuery({ ...checklists, staleTime });
+    void client.prefetchQuery({ ...assignments, staleTime });
+    void client.prefetchQuery({ ...blocks, staleTime });
   }
+  const refreshLists = () => fetchLists(0);
   refreshLists();
   const unsubscribers = [
-    services.scope.notices.subscribe(({ type }) => type === 'assignment' && refreshLists()),
+    services.assignments.store.subscribe((current) => {
+      if (current.assignments) client.setQueryData(assignments.queryKey, current.assignments);
+    }),
     services.scope.foregroundMonitor.subscribe(refreshLists),
+    // Fresh lists are left out: beside one that keeps failing, each response would be a reconnection.
     services.sync.store.subscribe((current, previous) => {
-      if (current.isOnline && !previous.isOnline) refreshLists();
+      if (current.isOnline && !previous.isOnline) fetchLists(STALE_TIME_MS);
     }),
     services.shift.store.subscribe((current, previous) => {
       if (current.shift?.id !== previous.shift?.id) refreshLists();

@@ -14,8 +14,6 @@ export type HttpFault =
   | 'stall'
   | { status: number; code: string };
 
-export type FaultyNetwork = ReturnType<typeof createFaultyNetwork>;
-
 /** Real HTTP and WebSocket connections to `serverUrl`, with faults that a test chooses. */
 export function createFaultyNetwork(serverUrl: string) {
   const sendHttp = getAdapter('http');

@@ -16,8 +16,6 @@ export interface CountsState extends CountTotals {
   undoableCount: CountEventRecord | null;
 }
 
-export type CountsService = ReturnType<typeof createCountsService>;
-
 /** The running trip's passenger and fare counts. Events are only ever added. */
 export function createCountsService(scope: DriverScope, tripService: TripService) {
   const store = createStore<CountsState>(() => ({ ...ZERO_TOTALS, undoableCount: null }));

@@ -24,18 +24,19 @@ export function createBaseMapService(scope: DriverScope) {
   async function downloadMap() {
     const previous = await storedMap.readValue();
     const result = await scope.api.getBaseMap(store.getState().uri && (previous?.etag ?? null));
-    if (result.isOk && result.data) {
-      // A new name leaves the previous map whole if this write is interrupted.
-      const fileName = `map-${scope.createUuid()}.geojson`;
-      await fileStorage.writeText(fileName, result.data);
-      if (!(await storedMap.writeValue({ fileName, etag: result.etag }))) return;
-      await load();
-      if (previous) await fileStorage.deleteFile(previous.fileName);
-    }
     isCurrent = result.isOk || result.failure.kind === 'refused';
+    if (!result.isOk || !result.data) return;
+
+    // A new name leaves the previous map whole if this write is interrupted.
+    const fileName = `map-${scope.createUuid()}.geojson`;
+    await fileStorage.writeText(fileName, result.data);
+    const isSaved = await storedMap.writeValue({ fileName, etag: result.etag });
+    if (!isSaved) return fileStorage.deleteFile(fileName);
+    await load();
+    if (previous) await fileStorage.deleteFile(previous.fileName);
   }
 
-  /** A trip runs without a map, so a failed write only leaves the download to the next call. */
+  /** A trip runs without a map, so a failed write only leaves the download to the next shift. */
   const completeDownload = shareInFlight(async () => {
     if (!isCurrent) await downloadMap().catch(() => {});
   });

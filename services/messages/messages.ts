@@ -24,8 +24,6 @@ export interface MessagesState {
 const isUnread = ({ direction, state }: Pick<ThreadMessage, 'direction' | 'state'>) =>
   direction === 'from_dispatch' && state !== 'read';
 
-export type MessagesService = ReturnType<typeof createMessagesService>;
-
 export function createMessagesService(
   scope: DriverScope,
   shiftService: ShiftService,

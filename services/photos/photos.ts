@@ -20,7 +20,11 @@ export function createPhotosService(scope: DriverScope) {
     const isSaved = await scope.database.write((queries) =>
       queries.insert(photoFiles).values(rows),
     );
-    if (!isSaved) return { status: 'failed' };
+    if (!isSaved) {
+      // Pruning finds only registered files.
+      await Promise.allSettled(rows.map(({ fileName }) => scope.fileStorage.deleteFile(fileName)));
+      return { status: 'failed' };
+    }
     return {
       status: 'added',
       photos: picked.map((photo) => ({ ...photo, id: scope.createUuid() })),

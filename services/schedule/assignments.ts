@@ -1,4 +1,7 @@
-import type { Block } from '@/api/types';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import type { Assignment, Block } from '@/api/types';
 import { createSetting } from '@/database/settings';
 import type { DriverScope } from '@/services/driverScope';
 import type { ShiftService } from '@/services/shift/shift';
@@ -19,28 +22,37 @@ export function createAssignmentsService(
   shiftService: ShiftService,
   schedule: ScheduleService,
 ) {
+  /** `assignments` is the latest response, or null before the first. */
+  const store = createStore<{ assignments: Assignment[] | null }>(() => ({ assignments: null }));
   const newestId = createSetting<string>(scope.database, `newestAssignment:${scope.driver.id}`);
+  // One request at a time: an overtaken response would move the shift back to its old block.
+  const mutex = new Mutex();
+
+  async function requestAssignments() {
+    const shiftIdBefore = shiftService.getShift()?.id;
+    const result = await scope.api.getAssignments();
+    if (!result.isOk) return result;
+    store.setState({ assignments: result.data });
+    const [newest] = result.data;
+    if (!newest) return result;
+    if (!shiftService.getShift()) void schedule.prefetchBlock(newest.block);
+    if (newest.id === (await newestId.readValue())) return result;
+
+    await newestId.writeValue(newest.id);
+    const shift = shiftService.getShift();
+    const isSwitch =
+      shift !== null &&
+      shift.id === shiftIdBefore &&
+      shouldSwitchBlock(shift.block, newest.block, scope.getNowMs());
+    if (isSwitch && (await shiftService.changeBlock(newest.block))) {
+      scope.notices.publishNotice({ type: 'assignment', blockName: newest.block.name });
+    }
+    return result;
+  }
 
   return {
+    store,
     /** Fetches the driver's assignments, and moves an open shift to one that is new. */
-    async fetchAssignments() {
-      const shiftIdBefore = shiftService.getShift()?.id;
-      const result = await scope.api.getAssignments();
-      const newest = result.isOk ? result.data[0] : undefined;
-      if (!newest) return result;
-      if (!shiftService.getShift()) void schedule.prefetchBlock(newest.block);
-      if (newest.id === (await newestId.readValue())) return result;
-
-      await newestId.writeValue(newest.id);
-      const shift = shiftService.getShift();
-      const isSwitch =
-        shift !== null &&
-        shift.id === shiftIdBefore &&
-        shouldSwitchBlock(shift.block, newest.block, scope.getNowMs());
-      if (isSwitch && (await shiftService.changeBlock(newest.block))) {
-        scope.notices.publishNotice({ type: 'assignment', blockName: newest.block.name });
-      }
-      return result;
-    },
+    fetchAssignments: () => mutex.runExclusive(requestAssignments),
   };
 }

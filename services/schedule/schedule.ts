@@ -15,6 +15,12 @@ export interface ScheduleState {
   status: 'loading' | 'ready' | 'failed';
 }
 
+/** For each pattern whose guidance is still to be downloaded, the ID of one of its trips. */
+type PendingGuidance = Map<string, string>;
+
+const toPendingGuidance = (trips: TripSummary[]): PendingGuidance =>
+  new Map(trips.map((trip) => [trip.patternId, trip.id]));
+
 const toBlockKey = (block: Block) => `${block.serviceDate}/${block.id}`;
 
 export type ScheduleService = ReturnType<typeof createScheduleService>;
@@ -25,7 +31,8 @@ export function createScheduleService(scope: DriverScope, shiftService: ShiftSer
   const cache = createTripCache(scope.database, scope.driver.id);
   const prefetchedBlockKeys = new Set<string>();
   const getBlock = () => shiftService.getShift()?.block ?? null;
-  let completeBlock: Block | null = null;
+  /** Null until the trips of the shift's block have been downloaded. */
+  let pendingGuidance: PendingGuidance | null = null;
 
   async function downloadTrips(block: Block): Promise<TripSummary[] | null> {
     const result = await scope.api.getTrips(block);
@@ -33,27 +40,33 @@ export function createScheduleService(scope: DriverScope, shiftService: ShiftSer
     return isSaved ? result.data.map(summarizeTrip) : null;
   }
 
-  /** Resolves to false if any guidance is worth asking for again. */
-  async function downloadGuidance(trips: TripSummary[]): Promise<boolean> {
-    const tripIdsByPattern = new Map(trips.map((trip) => [trip.patternId, trip.id]));
-    let isComplete = true;
-    for (const [patternId, tripId] of tripIdsByPattern) {
+  /** Leaves in `pending` only the patterns that are worth asking for again. */
+  async function downloadGuidance(pending: PendingGuidance) {
+    for (const [patternId, tripId] of [...pending]) {
       const result = await scope.api.getGuidance(tripId);
-      if (!result.isOk && result.failure.kind === 'unreachable') return false;
-      if (result.isOk) isComplete &&= await cache.writeGuidance(patternId, result.data);
-      else if (isRefusedWith(result, 503)) isComplete = false;
+      const isUnreachable = !result.isOk && result.failure.kind === 'unreachable';
+      const isSettled = result.isOk
+        ? await cache.writeGuidance(patternId, result.data)
+        : !isUnreachable && !isRefusedWith(result, 503);
+      // Inserting it again moves it last, so a pattern that always fails holds up no other.
+      pending.delete(patternId);
+      if (!isSettled) pending.set(patternId, tripId);
+      if (isUnreachable) return;
     }
-    return isComplete;
   }
 
   /** Downloads whatever the shift's block still lacks. */
   const completeDownload = coalesceCalls(async () => {
     const block = getBlock();
-    if (!block || block === completeBlock) return;
-    const trips = await downloadTrips(block);
-    if (block !== getBlock()) return;
-    store.setState(trips ? { trips, status: 'ready' } : { status: 'failed' });
-    if (trips && (await downloadGuidance(trips))) completeBlock = block;
+    if (!block) return;
+    if (!pendingGuidance) {
+      const trips = await downloadTrips(block);
+      if (block !== getBlock()) return;
+      if (!trips) return store.setState({ status: 'failed' });
+      pendingGuidance = toPendingGuidance(trips);
+      store.setState({ trips, status: 'ready' });
+    }
+    await downloadGuidance(pendingGuidance);
   });
 
   return {
@@ -61,16 +74,18 @@ export function createScheduleService(scope: DriverScope, shiftService: ShiftSer
     completeDownload,
     readTripPlan: cache.readTripPlan,
 
-    /** Shows the cached trips of the shift's block. */
+    /** Shows the cached trips of the shift's block, until `completeDownload` replaces them. */
     async load() {
       const block = getBlock();
       const trips = block ? await cache.readTrips(block) : [];
-      if (block === getBlock()) store.setState({ trips, status: block ? 'loading' : 'ready' });
+      if (block !== getBlock()) return;
+      pendingGuidance = null;
+      store.setState({ trips, status: block ? 'loading' : 'ready' });
     },
 
     /** Downloads the shift's block again, as after a schedule change. */
     async refreshTrips() {
-      completeBlock = null;
+      pendingGuidance = null;
       if (store.getState().status === 'failed') store.setState({ status: 'loading' });
       await completeDownload();
     },
@@ -81,7 +96,9 @@ export function createScheduleService(scope: DriverScope, shiftService: ShiftSer
       if (prefetchedBlockKeys.has(key)) return;
       prefetchedBlockKeys.add(key);
       const trips = await downloadTrips(block);
-      if (!trips || !(await downloadGuidance(trips))) prefetchedBlockKeys.delete(key);
+      const pending = toPendingGuidance(trips ?? []);
+      await downloadGuidance(pending);
+      if (!trips || pending.size > 0) prefetchedBlockKeys.delete(key);
     },
   };
 }

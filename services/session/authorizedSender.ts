@@ -39,14 +39,16 @@ export function createAuthorizedSender(
   }
 
   async function sendAuthorized<Data>(request: AxiosRequestConfig): Promise<ApiResult<Data>> {
-    const accessToken = getOwnSession()?.accessToken;
-    if (!accessToken) return UNREACHABLE;
-    const result = await sendWithToken<Data>(request, accessToken);
+    const session = getOwnSession();
+    if (!session) return UNREACHABLE;
+    const result = await sendWithToken<Data>(request, session.accessToken);
     if (!isRefusedWith(result, 401)) return result;
 
-    if (getOwnSession()?.accessToken === accessToken) await refreshTokens();
+    const isRefreshDue = () => getOwnSession()?.refreshToken === session.refreshToken;
+    if (isRefreshDue()) await refreshTokens();
     const renewedToken = getOwnSession()?.accessToken;
-    return renewedToken ? sendWithToken(request, renewedToken) : UNREACHABLE;
+    // After a failed refresh, the 401 is not the server's answer to the request itself.
+    return renewedToken && !isRefreshDue() ? sendWithToken(request, renewedToken) : UNREACHABLE;
   }
 
   return { sendAuthorized, refreshTokens };

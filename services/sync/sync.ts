@@ -26,8 +26,6 @@ interface SyncOptions {
   onShiftClosed(shiftId: string): void;
 }
 
-export type SyncService = ReturnType<typeof createSyncService>;
-
 /** Uploads records, positions and photos in independent loops, so that none stalls another. */
 export function createSyncService(scope: DriverScope, options: SyncOptions) {
   const { database, driver, getNowMs } = scope;
