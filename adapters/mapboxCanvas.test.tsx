@@ -11,6 +11,9 @@ import type { MapCanvasProps } from '@/context/mapCanvas';
 import { createMapboxCanvas } from './mapboxCanvas';
 
 const nativeModule = NativeModules.RNMBXModule;
+// Both native modules export this event type, but the library's fake lacks it.
+nativeModule.EventTypes.CameraChanged = 'CameraChanged';
+
 const MapboxCanvas = createMapboxCanvas('pk.test');
 const PROPS: MapCanvasProps = {
   mapStyle: createMapStyle(MAP_COLORS.day),

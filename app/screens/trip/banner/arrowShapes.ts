@@ -82,8 +82,8 @@ export const MANEUVER_SHAPES: Record<FixedManeuver, ArrowShape> = {
 };
 
 const LANE_SLIGHT_RIGHT: ArrowShape = {
-  line: 'M32 58V48Q32 42 36 38L48 26',
-  head: { x: 48, y: 26, degrees: 45 },
+  line: 'M32 58V53Q32 48 36 44L49 31',
+  head: { x: 49, y: 31, degrees: 45 },
 };
 const LANE_RIGHT: ArrowShape = {
   line: 'M32 58V49A11 11 0 0 1 43 38H48',

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -50,7 +50,7 @@ export function MapControls({ isOverview, onToggleOverview }: MapControlsProps) 
         style={buttonStyle}
         icon="menu"
         label="Trip list and settings"
-        onPress={() => navigation.goBack()}
+        onPress={() => navigation.dispatch(StackActions.popTo('Tabs'))}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import type { ScheduledRun } from '@/services/trip/tripRun';
 import {
   getBearing,
   getPointAt,
+  movePoint,
   slicePath,
   toLatLon,
   type LatLon,
@@ -11,7 +12,7 @@ import {
 } from '@/utils/geometry';
 
 import { getMetersPerDp } from './camera';
-import { movePoint, type VehiclePose } from './vehiclePose';
+import type { VehiclePose } from './vehiclePose';
 
 /**
  * The route is drawn from two sources. The near source is the section of this length that holds the

@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 
 import { useDriverServices } from '@/context/services';
 import type { GuidanceState } from '@/services/guidance';
-import type { PreparedStop } from '@/services/tracking';
 import type { ActiveRun } from '@/services/trip/tripRun';
 import type { Path } from '@/utils/geometry';
 
@@ -34,7 +33,7 @@ export interface MapSubject {
   reroutePath: Path | null;
   turn: Turn | null;
   /** The next stop, while the bus is off the route with no directions back to it. */
-  unguidedStop: PreparedStop | null;
+  unguidedStop: { lat: number; lon: number } | null;
 }
 
 export function useMapSubject(run: ActiveRun): MapSubject {

@@ -6,7 +6,7 @@ import {
   getPointAt,
   getTurnDegrees,
   interpolatePoint,
-  offsetPoint,
+  movePoint,
   toLatLon,
   type LatLon,
   type Path,
@@ -33,11 +33,6 @@ export interface PathProgress {
 
 export function getDistancePerFixM(fix: Fix): number {
   return ((fix.speedMps ?? 0) * FIX_INTERVAL_MS) / 1000;
-}
-
-export function movePoint(origin: LatLon, bearing: number, distanceM: number): LatLon {
-  const radians = (bearing * Math.PI) / 180;
-  return offsetPoint(origin, distanceM * Math.sin(radians), distanceM * Math.cos(radians));
 }
 
 /**
