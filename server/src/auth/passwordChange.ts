@@ -25,11 +25,12 @@ export async function changePassword(
     lockAccount(transaction, userId),
   );
   if (!mustSetPassword) {
-    const refundAttempt = await attemptLimiter.reserveAttempt(userId, address);
+    // Never refunded. Login's 409 reveals that another agency's user with this employee ID has the
+    // same password, so unlimited changes would be unlimited guesses.
+    await attemptLimiter.reserveAttempt(userId, address);
     if (!(await verifyPassword(oldHash, currentPassword))) {
       throw new ProblemError(400, 'wrong_current_password', 'currentPassword is missing or wrong.');
     }
-    await refundAttempt();
   }
   if (await verifyPassword(oldHash, newPassword)) {
     throw new ProblemError(400, 'password_unchanged', 'newPassword equals the current password.');

@@ -16,8 +16,9 @@ function logIn(credentials: object, address = '192.0.2.1', target: TestServer = 
     .send({ password: TEST_PASSWORD, ...credentials });
 }
 
-function failLogins(employeeId: string, count = MAX_FAILURES_PER_ACCOUNT) {
-  return Promise.all(Array.from({ length: count }, () => logIn({ employeeId, password: 'wrong' })));
+function failLogins(employeeId: string, count = MAX_FAILURES_PER_ACCOUNT, address?: string) {
+  const credentials = { employeeId, password: 'wrong' };
+  return Promise.all(Array.from({ length: count }, () => logIn(credentials, address)));
 }
 
 async function createUsersInSeparateAgencies(agencyCount: number) {
@@ -138,4 +139,51 @@ test('another server on the same database applies the same limit', async ({ onTe
   await failLogins(employeeId);
 
   await logIn({ employeeId }, '192.0.2.1', otherServer).expect(429);
+});
+
+test('the addresses of one IPv6 network share a limit', async () => {
+  const { employeeId } = await createTestUser(server, agency.id);
+  await failLogins(employeeId, MAX_FAILURES_PER_ACCOUNT, '2001:db8:0:1::1');
+
+  await logIn({ employeeId }, '2001:db8:0:1:ffff::2').expect(429);
+});
+
+test.each([
+  ['another IPv6 network', '2001:db8:0:1::1', '2001:db8:0:2::1'],
+  ['another IPv4-mapped address', '::ffff:192.0.2.1', '::ffff:192.0.2.2'],
+])('failures from %s do not lock the driver out', async (_, strangerAddress, driverAddress) => {
+  const { employeeId } = await createTestUser(server, agency.id);
+  await failLogins(employeeId, MAX_FAILURES_PER_ACCOUNT, strangerAddress);
+
+  await logIn({ employeeId }, driverAddress).expect(200);
+});
+
+test("password changes are limited, since login's 409 compares each with another agency's", async () => {
+  let session: { accessToken: string } = await createTestUser(server, agency.id);
+  let currentPassword = TEST_PASSWORD;
+  function changePassword(newPassword: string) {
+    return server.request(session).post('/auth/password').send({ currentPassword, newPassword });
+  }
+  for (let count = 0; count < MAX_FAILURES_PER_ACCOUNT; count++) {
+    const newPassword = randomUUID();
+    session = (await changePassword(newPassword).expect(200)).body;
+    currentPassword = newPassword;
+  }
+
+  await changePassword(randomUUID()).expect(429);
+});
+
+test('a token check, which an alert needs, does not wait behind queued password hashes', async () => {
+  const { refreshToken } = await createTestUser(server, agency.id);
+  const hashCount = 40;
+  let finishedHashCount = 0;
+  const hashes = Array.from({ length: hashCount }, async () => {
+    await hashPassword(TEST_PASSWORD);
+    finishedHashCount += 1;
+  });
+
+  await server.tokens.verifyRefreshToken(refreshToken);
+
+  expect(finishedHashCount).toBeLessThan(hashCount / 2);
+  await Promise.all(hashes);
 });
