@@ -12,10 +12,7 @@ export async function createAssignment(transaction: Transaction, request: Assign
   const { driverId, blockId, serviceDate } = request;
   const { rowCount } = await transaction.insert(assignments).values(request).onConflictDoNothing();
   const isNew = rowCount === 1;
-  if (isNew) {
-    const data = { blockId, serviceDate };
-    await publishToDriver(transaction, driverId, { type: 'assignment', data });
-  }
+  if (isNew) await publishAssignmentChange(transaction, request);
 
   const [assignment] = await selectAssignments(transaction).where(
     and(
@@ -38,7 +35,16 @@ export async function deleteAssignment(transaction: Transaction, id: string): Pr
     .delete(assignments)
     .where(eq(assignments.id, id))
     .returning();
-  requireFound(assignment, `Assignment ${id}`);
+  await publishAssignmentChange(transaction, requireFound(assignment, `Assignment ${id}`));
+}
+
+/** The event is the same for a new and a withdrawn assignment: the app reads its list again. */
+function publishAssignmentChange(
+  transaction: Transaction,
+  { driverId, blockId, serviceDate }: AssignmentRequest,
+): Promise<void> {
+  const data = { blockId, serviceDate };
+  return publishToDriver(transaction, driverId, { type: 'assignment', data });
 }
 
 function selectAssignments(transaction: Transaction) {

@@ -69,3 +69,14 @@ test("a withdrawn assignment leaves the driver's list", async () => {
 
   expect(await getDriverAssignments()).toEqual([]);
 });
+
+test("a withdrawal reaches the driver's socket", async () => {
+  const { driver, dispatcher, request, assign } = await createScheduledAgency();
+  const { body } = await assign();
+  const socket = await openSocket(server, driver);
+
+  await server.request(dispatcher).delete(`/dispatch/assignments/${body.id}`);
+
+  const { data } = await socket.takeEvent('assignment');
+  expect(data).toEqual({ blockId: request.blockId, serviceDate });
+});
