@@ -261,3 +261,13 @@ describe('the summary', () => {
     expect(stdout).toContain("The feed's times are in Europe/Dublin");
   });
 });
+
+test('a Markdown code fence around routes.txt adds no route', async () => {
+  const { importGtfs } = await createAdministeredAgency(server);
+
+  const summary = await importGtfs({
+    'routes.txt': ['```csv', 'route_id,route_short_name', 'R4,4', '```'],
+  });
+
+  expect(summary.routeCount).toBe(1);
+});

@@ -36,8 +36,10 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 20;
 const MAX_RECORD_BYTES = 65_536;
 const LINE_BREAK = /\r\n|\r|\n/g;
+/** Left by copying a table from a Markdown page. */
+const CODE_FENCE = /^(```|~~~)\w*$/;
 
-/** Streams the rows below the header, without empty rows and repeats of the header. */
+/** Streams the rows below the header, without empty rows, code fences and repeats of the header. */
 export async function* readCsvRows(file: CsvFile, columns: CsvColumns): AsyncGenerator<CsvRow> {
   const header = await findHeader(file, columns);
   const columnIndexes = indexColumns(file, header);
@@ -45,7 +47,8 @@ export async function* readCsvRows(file: CsvFile, columns: CsvColumns): AsyncGen
   for await (const { line, fields } of readRecords(file, header.delimiter)) {
     const isEmpty = fields.every((field) => field.trim() === '');
     const isHeader = header.fields.every((field, index) => field === fields[index]);
-    if (line <= header.line || isEmpty || isHeader) continue;
+    const isFence = fields.length === 1 && CODE_FENCE.test(fields.join().trim());
+    if (line <= header.line || isEmpty || isHeader || isFence) continue;
 
     const surplusField = fields.slice(header.fields.length).find((field) => field.trim() !== '');
     if (surplusField !== undefined) {
