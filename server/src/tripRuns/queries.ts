@@ -42,23 +42,46 @@ export async function saveStopEvent(
   else await assertSameParent(transaction, stopEvents, id, stopEvents.tripRunId, tripRunId);
 }
 
+/**
+ * Counts are most of an offline backlog, hence one prepared statement for each. It locks the trip
+ * run like `lockOwnTripRun`, and returns no row if the run has not arrived.
+ */
+const INSERT_COUNT_EVENT = {
+  name: 'insert_count_event',
+  text: `
+    with event as (
+      select * from json_to_record($1) as event (
+        id uuid, "tripRunId" uuid, "stopId" text, seq int, kind text, "fareCode" text, delta int,
+        "recordedAt" timestamptz)
+    ), run as (
+      select driver_id from trip_runs join shifts on shifts.id = shift_id
+      where trip_runs.id = $2
+      for no key update of trip_runs
+    ), inserted as (
+      insert into count_events (id, trip_run_id, stop_id, seq, kind, fare_code, delta, recorded_at)
+      select event.* from event, run where driver_id = $3
+      on conflict do nothing
+      returning kind, delta
+    ), load as (
+      update trip_runs
+      set net_boarding_count = net_boarding_count + case kind when 'board' then delta else -delta end
+      from inserted where trip_runs.id = $2 and kind <> 'fare'
+    )
+    select driver_id as "driverId", exists (select from inserted) as "isInserted" from run`,
+};
+
 export async function saveCountEvent(
   transaction: Transaction,
   driverId: string,
   record: CountEventRecord,
 ): Promise<void> {
-  const { id, tripRunId, kind, delta } = record;
-  await lockOwnTripRun(transaction, driverId, tripRunId);
-  const { rowCount } = await transaction.insert(countEvents).values(record).onConflictDoNothing();
-  if (!rowCount) {
-    await assertSameParent(transaction, countEvents, id, countEvents.tripRunId, tripRunId);
-  } else if (kind !== 'fare') {
-    const change = kind === 'board' ? delta : -delta;
-    await transaction
-      .update(tripRuns)
-      .set({ netBoardingCount: sql`${tripRuns.netBoardingCount} + ${change}` })
-      .where(eq(tripRuns.id, tripRunId));
-  }
+  const { id, tripRunId } = record;
+  const { rows } = await transaction.$client.query<{ driverId: string; isInserted: boolean }>({
+    ...INSERT_COUNT_EVENT,
+    values: [JSON.stringify(record), tripRunId, driverId],
+  });
+  if (requireOwnParent(rows[0], driverId, 'trip').isInserted) return;
+  await assertSameParent(transaction, countEvents, id, countEvents.tripRunId, tripRunId);
 }
 
 /** The lock keeps the run's derived columns right when two uploads overlap. */

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import pg from 'pg';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createTestUser } from '../support/fixtures.js';
 import {
   buildAlert,
   buildCountEvent,
@@ -46,6 +48,27 @@ test('a batch sent three times at once is stored once', async () => {
   expect(summary).toMatchObject({ boardings: 60, reports: 1 });
   expect((await getLiveVehicle()).trip?.onBoard).toBe(60);
   expect(await getAsDispatcher('/dispatch/messages')).toHaveLength(1);
+});
+
+test('a count event costs one database round trip', async () => {
+  const { sync, tripRun } = await createRunningScenario(server);
+  const records = Array.from({ length: 100 }, () => buildCountEvent(tripRun.id));
+  const querySpy = vi.spyOn(pg.Client.prototype, 'query');
+  onTestFinished(() => querySpy.mockRestore());
+
+  await sync(records);
+
+  expect(querySpy.mock.calls.length).toBeLessThan(1.5 * records.length);
+});
+
+test("a count event for another driver's trip run is rejected and changes no load", async () => {
+  const { sync, agency, tripRun, getLiveVehicle } = await createRunningScenario(server);
+  const colleague = await createTestUser(server, agency.id);
+
+  const { statuses } = await sync([buildCountEvent(tripRun.id)], colleague);
+
+  expect(statuses).toEqual(['rejected']);
+  expect((await getLiveVehicle()).trip?.onBoard).toBe(0);
 });
 
 test.each([
