@@ -29,8 +29,8 @@ export async function createTokens(secret: string) {
     ['sign', 'verify'],
   );
 
-  // A vehicle presents the same token every 5 s, and each signature check waits for the thread
-  // pool that also hashes passwords.
+  // A vehicle presents the same token every 5 s, and each signature check takes a turn in the
+  // thread pool.
   const verifiedAccessTokens = new LRUCache<string, AccessPayload>({ max: MAX_CACHED_TOKEN_COUNT });
 
   function signToken(kind: TokenKind, payload: JWTPayload): Promise<string> {

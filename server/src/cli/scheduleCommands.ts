@@ -76,7 +76,9 @@ const listBlocksCommand = defineAgencyCommand({
   ],
   async run({ database, agency, options }: AgencyCommandContext<{ date?: string }>) {
     const date = options.date ?? getLocalDate(Date.now(), agency.timezone);
-    const blocks = await database.withAgency(agency.id, (it) => listBlocks(it, { date }));
+    const blocks = await database.withAgency(agency.id, (transaction) =>
+      listBlocks(transaction, { date }),
+    );
     return { date, timezone: agency.timezone, blocks };
   },
   formatResult: formatBlocks,

@@ -84,7 +84,11 @@ const importDriversCommand = defineAgencyCommand({
       '',
       ...formatTable([
         ['Employee ID', 'Name', 'Temporary password'],
-        ...result.created.map((it) => [it.employeeId, it.displayName, it.temporaryPassword]),
+        ...result.created.map((user) => [
+          user.employeeId,
+          user.displayName,
+          user.temporaryPassword,
+        ]),
       ]),
     ];
   },

@@ -1,4 +1,4 @@
-/** A fault in an administrator's file or arguments. The CLI prints its message without a stack. */
+/** A fault in an administrator's file or arguments, with a message that says how to correct it. */
 export class InputError extends Error {}
 
 /** A position in a CSV file, as a text editor numbers it. */

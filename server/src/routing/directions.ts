@@ -1,18 +1,16 @@
 import { describeDeparture, describeTurn, type Instruction } from './instructions.js';
-import { findNearestVertexIndex, getChordBearing, roundPoint } from './line.js';
+import { findNearestVertexIndex, getChordBearing, roundPoint } from '../geometry/line.js';
 import type { Directions, Maneuver, SpeedLimit, Step } from './schemas.js';
 import { simplifyTurns } from './simplifyTurns.js';
 import { getSpanAt, type StreetRoute, type Turn } from './streetRoute.js';
 
-/** About 0.1 m. */
-const COORDINATE_DECIMAL_COUNT = 6;
 const DEPARTURE_BEARING_DISTANCE_M = 20;
 /** How far from a maneuver the street before or after it is looked up. */
 const SPAN_LOOKUP_OFFSET_M = 1;
 
 export function formatDirections(route: StreetRoute, arrivalText: string): Directions {
   const { line } = route;
-  const geometry = line.points.map((point) => roundPoint(point, COORDINATE_DECIMAL_COUNT));
+  const geometry = line.points.map((point) => roundPoint(point));
 
   function createStep(maneuver: Maneuver, distanceAlongM: number, text: Instruction, turn?: Turn) {
     const geometryIndex = findNearestVertexIndex(line, distanceAlongM);

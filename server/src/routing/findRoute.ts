@@ -1,5 +1,11 @@
 import { ProblemError } from '../http/problem.js';
-import { getChordBearing, getPointAt, getTurnDegrees, type Line, type Point } from './line.js';
+import {
+  getChordBearing,
+  getPointAt,
+  getTurnDegrees,
+  type Line,
+  type Point,
+} from '../geometry/line.js';
 import { simplifyTurns } from './simplifyTurns.js';
 import { isUTurn, type StreetRoute, type Turn } from './streetRoute.js';
 import {

@@ -1,4 +1,4 @@
-import { getChordBearing, getTurnDegrees, type Line } from './line.js';
+import { getChordBearing, getTurnDegrees, type Line } from '../geometry/line.js';
 import type { Turn } from './streetRoute.js';
 
 /** Bearings are measured over this distance, which smooths out the jitter of a recorded shape. */

@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { InputError } from '../imports/inputError.js';
 import { buildBaseMap } from './baseMap/buildBaseMap.js';
 import { assertOsmFile } from './baseMap/readOsmFile.js';
-import type { Point } from './line.js';
+import type { Point } from '../geometry/line.js';
 import { activateMap, allocateMap } from './mapStore.js';
 import { buildGraph } from './valhalla/buildGraph.js';
 import type { DrivingSide } from './valhalla/config.js';

@@ -3,7 +3,7 @@ import type { Transaction } from '../database/database.js';
 import { STANDARD_BUS } from '../imports/defaults.js';
 import { patterns } from '../schedule/tables.js';
 import { vehicleTypes } from '../vehicles/tables.js';
-import type { Point } from './line.js';
+import type { Point } from '../geometry/line.js';
 import type { VehicleDimensions } from './valhalla/roadGraph.js';
 
 const dimensionColumns = {

@@ -8,7 +8,7 @@ import { matchShape } from './guidance/matchShape.js';
 import { removeSpurs } from './guidance/removeSpurs.js';
 import { routeThroughStops } from './guidance/routeThroughStops.js';
 import { followShape, type GuidedRoute } from './guidance/stitchIntervals.js';
-import { createLine, type Point } from './line.js';
+import { createLine, type Point } from '../geometry/line.js';
 import { findCurrentMap, type StoredMap } from './mapStore.js';
 import type { Directions, Guidance } from './schemas.js';
 import type { RoutingEngine } from './valhalla/engine.js';

@@ -1,4 +1,4 @@
-import type { Line } from './line.js';
+import type { Line } from '../geometry/line.js';
 import type { Lane, Maneuver } from './schemas.js';
 
 /** A maneuver between a route's departure and its arrival. */

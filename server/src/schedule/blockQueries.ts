@@ -71,7 +71,9 @@ export async function listAssignments(
   const blockIds = rows.map((row) => row.blockId);
   const blocks = await listBlocks(transaction, period, blockIds);
   return rows.flatMap(({ id, blockId, serviceDate }) => {
-    const block = blocks.find((it) => it.id === blockId && it.serviceDate === serviceDate);
+    const block = blocks.find(
+      (candidate) => candidate.id === blockId && candidate.serviceDate === serviceDate,
+    );
     return block ? [{ id, block }] : [];
   });
 }

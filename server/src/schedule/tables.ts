@@ -15,11 +15,10 @@ import {
   createAgencyPolicy,
   createInsertionTimeColumn,
 } from '../database/columns.js';
+import type { Point } from '../geometry/line.js';
 
 // An import replaces all of an agency's rows in these tables at once, so nothing refers to them by
 // foreign key. A column that ends in S holds seconds since the start of the service day.
-
-export type LatLon = [lat: number, lon: number];
 
 export interface PatternStop {
   stopId: string;
@@ -97,7 +96,7 @@ export const shapes = pgTable(
     agencyId: createAgencyIdColumn(),
     /** A hash of the points. */
     id: text().notNull(),
-    points: json().$type<LatLon[]>().notNull(),
+    points: json().$type<Point[]>().notNull(),
   },
   createAgencyKeyAndPolicy,
 );

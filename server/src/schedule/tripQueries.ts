@@ -1,15 +1,16 @@
 import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
+import type { Point } from '../geometry/line.js';
 import { listServiceDays, runsOn, type ServicePeriod } from './calendarQueries.js';
 import type { Route, StopTime, Trip } from './schemas.js';
 import { createInstantFormatter, type InstantFormatter, type ServiceDay } from './serviceDays.js';
-import { patterns, routes, shapes, trips, type LatLon, type PatternStop } from './tables.js';
+import { patterns, routes, shapes, trips, type PatternStop } from './tables.js';
 import { formatTripInstanceId, parseTripInstanceId } from './tripInstanceId.js';
 
 interface TripPattern {
   patternId: string;
   /** Empty when the feed has no shape for the trip. */
-  shape: LatLon[];
+  shape: Point[];
   stops: PatternStop[];
 }
 
@@ -78,7 +79,7 @@ function selectPatterns(transaction: Transaction) {
   return transaction
     .select({
       patternId: patterns.id,
-      shape: sql<LatLon[]>`coalesce(${shapes.points}, '[]')`,
+      shape: sql<Point[]>`coalesce(${shapes.points}, '[]')`,
       stops: patterns.stops,
     })
     .from(patterns)

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { interpolateTimings } from '../../src/imports/gtfs/interpolateTimings.js';
 import { measureStopDistances } from '../../src/imports/gtfs/measureStopDistances.js';
-import type { LatLon } from '../../src/schedule/tables.js';
+import type { Point } from '../../src/geometry/line.js';
 
 const METERS_PER_DEGREE = 111_195;
 
 /** Reads "east,north east,north …" in meters from a point on the equator. */
-function parsePoints(text: string): LatLon[] {
+function parsePoints(text: string): Point[] {
   return (text.match(/\S+/g) ?? []).map((pair) => {
     const [eastM = 0, northM = 0] = pair.split(',').map(Number);
     return [northM / METERS_PER_DEGREE, eastM / METERS_PER_DEGREE];

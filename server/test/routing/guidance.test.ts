@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { createLine } from '../../src/routing/line.js';
+import { createLine } from '../../src/geometry/line.js';
 import type { Guidance } from '../../src/routing/schemas.js';
 import { createMappedAgency, formatStepPath, listInstructions } from '../support/mappedAgency.js';
 import {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { formatDirections } from '../../src/routing/directions.js';
 import { findGeometricTurns } from '../../src/routing/geometricTurns.js';
-import { createLine } from '../../src/routing/line.js';
+import { createLine } from '../../src/geometry/line.js';
 import type { Turn } from '../../src/routing/streetRoute.js';
 import { parsePath, toPoint } from '../support/testMap.js';
 

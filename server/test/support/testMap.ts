@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { METERS_PER_DEGREE, type Point } from '../../src/routing/line.js';
+import { METERS_PER_DEGREE, type Point } from '../../src/geometry/line.js';
 import { writeOsmPbf, type OsmData, type OsmNode, type OsmTags } from './writeOsmPbf.js';
 
 /** Meters east and north of the map's origin. */

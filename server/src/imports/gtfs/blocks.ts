@@ -35,7 +35,9 @@ export function createBlockReader(routes: Map<string, Route>) {
 function formatRouteName({ id, shortName, longName }: Route, namesakes: Route[]): string {
   const name = shortName.length <= MAX_ROUTE_NUMBER_LENGTH ? `Route ${shortName}` : shortName;
   if (namesakes.length === 1) return name;
-  const isLongNameShared = namesakes.some((it) => it.id !== id && it.longName === longName);
+  const isLongNameShared = namesakes.some(
+    (namesake) => namesake.id !== id && namesake.longName === longName,
+  );
   return `${name} (${isLongNameShared ? id : longName})`;
 }
 

@@ -1,5 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DateTime } from 'luxon';
+import { roundPoint } from '../../geometry/line.js';
+import { MAX_INT32 } from '../../http/schemas.js';
+import { MAX_SERVICE_TIME_S } from '../../schedule/serviceDays.js';
 import {
   createValueError,
   getText,
@@ -10,12 +13,8 @@ import {
 } from '../csv/cells.js';
 import type { CsvRow } from '../csv/readCsvRows.js';
 import { createCellError } from '../inputError.js';
-import { MAX_SERVICE_TIME_S } from '../../schedule/serviceDays.js';
 
 const SERVICE_TIME = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
-const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
-/** Six decimals of a degree are 11 cm. */
-const COORDINATE_SCALE = 1e6;
 
 /** Returns seconds since the start of the service day, or null for an empty cell. */
 export function getServiceTime(row: CsvRow, column: string): number | null {
@@ -42,16 +41,15 @@ export function requireDate(row: CsvRow, column: string): string {
 }
 
 export function requireSequence(row: CsvRow, column: string): number {
-  return requireInteger(row, column, { min: 0, max: MAX_POSTGRES_INTEGER });
+  return requireInteger(row, column, { min: 0, max: MAX_INT32 });
 }
 
 export function requireCoordinates(row: CsvRow, latColumn: string, lonColumn: string) {
-  const roundDegrees = (degrees: number) =>
-    Math.round(degrees * COORDINATE_SCALE) / COORDINATE_SCALE;
-  return {
-    lat: roundDegrees(requireNumber(row, latColumn, { min: -90, max: 90 })),
-    lon: roundDegrees(requireNumber(row, lonColumn, { min: -180, max: 180 })),
-  };
+  const [lat, lon] = roundPoint([
+    requireNumber(row, latColumn, { min: -90, max: 90 }),
+    requireNumber(row, lonColumn, { min: -180, max: 180 }),
+  ]);
+  return { lat, lon };
 }
 
 /** Returns null for anything but a number, since the distance can be measured on the shape. */

@@ -1,4 +1,4 @@
-import type { LatLon } from '../../schedule/tables.js';
+import { METERS_PER_DEGREE, type Point } from '../../geometry/line.js';
 
 interface Position {
   lat: number;
@@ -6,15 +6,15 @@ interface Position {
 }
 
 /** Meters east and north of an origin. */
-interface Point {
+interface Vector {
   x: number;
   y: number;
 }
 
 interface Segment {
-  start: Point;
+  start: Vector;
   /** A unit vector. */
-  direction: Point;
+  direction: Vector;
   startM: number;
   lengthM: number;
 }
@@ -29,7 +29,6 @@ interface Placement {
 
 type CurbSide = 'left' | 'right';
 
-const METERS_PER_DEGREE = 111_195;
 /** Where a street is driven both ways, only the side that a stop is on tells the passes apart. */
 const MAX_WRONG_SIDE_COST_M = 20;
 /** Keeps rounding noise from deciding between two passes of the same street. */
@@ -40,7 +39,7 @@ const SHAPE_START: Placement = { distanceAlongM: 0, totalCostM: 0, previous: nul
  * Returns each stop's distance from the first, along the shape, or in straight lines when the
  * shape is empty.
  */
-export function measureStopDistances(stops: Position[], shape: LatLon[]): number[] {
+export function measureStopDistances(stops: Position[], shape: Point[]): number[] {
   const [origin] = stops;
   if (!origin) return [];
   const points = stops.map((stop) => projectPosition(stop, origin));
@@ -58,7 +57,7 @@ export function measureStopDistances(stops: Position[], shape: LatLon[]): number
 }
 
 /** Returns each stop's distance along the shape. A feed does not say which side traffic keeps to. */
-function locateStops(points: Point[], segments: Segment[]): number[] {
+function locateStops(points: Vector[], segments: Segment[]): number[] {
   const onRight = placeStops(points, segments, 'right');
   const onLeft = placeStops(points, segments, 'left');
   const distancesAlongM: number[] = [];
@@ -73,7 +72,7 @@ function locateStops(points: Point[], segments: Segment[]): number[] {
  * Places the stops on the shape in order, at the least total cost (dynamic programming).
  * Taking each stop's nearest point would pick the wrong pass of a loop or an out-and-back.
  */
-function placeStops(points: Point[], segments: Segment[], curbSide: CurbSide): Placement {
+function placeStops(points: Vector[], segments: Segment[], curbSide: CurbSide): Placement {
   let candidates = [SHAPE_START];
   for (const point of points) candidates = placeNextStop(candidates, point, segments, curbSide);
   return candidates.at(-1) ?? SHAPE_START;
@@ -85,7 +84,7 @@ function placeStops(points: Point[], segments: Segment[], curbSide: CurbSide): P
  */
 function placeNextStop(
   candidates: Placement[],
-  point: Point,
+  point: Vector,
   segments: Segment[],
   curbSide: CurbSide,
 ): Placement[] {
@@ -113,7 +112,7 @@ function isCheaper(placement: Placement, other: Placement): boolean {
 
 /** Takes the segment's nearest point that is not behind the previous stop. */
 function placeOnSegment(
-  point: Point,
+  point: Vector,
   segment: Segment,
   curbSide: CurbSide,
   previous: Placement,
@@ -133,7 +132,7 @@ function placeOnSegment(
   };
 }
 
-function createSegments(points: Point[]): Segment[] {
+function createSegments(points: Vector[]): Segment[] {
   let startM = 0;
   return points.flatMap((end, index) => {
     const start = points[index - 1] ?? end;
@@ -147,7 +146,7 @@ function createSegments(points: Point[]): Segment[] {
 }
 
 /** Equirectangular, which is enough for the ratios of distances between neighboring stops. */
-function projectPosition({ lat, lon }: Position, origin: Position): Point {
+function projectPosition({ lat, lon }: Position, origin: Position): Vector {
   return {
     x: (lon - origin.lon) * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
     y: (lat - origin.lat) * METERS_PER_DEGREE,

@@ -1,4 +1,4 @@
-import type { LatLon } from '../../schedule/tables.js';
+import type { Point } from '../../geometry/line.js';
 import { requireText } from '../csv/cells.js';
 import type { GtfsArchive } from './archive.js';
 import { requireCoordinates, requireSequence } from './cells.js';
@@ -9,7 +9,7 @@ const COLUMNS = { required: ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_
 /** Yields each shape that has a length, with its points in order and without repeats. */
 export async function* readShapes(
   archive: GtfsArchive,
-): AsyncGenerator<{ gtfsShapeId: string; points: LatLon[] }> {
+): AsyncGenerator<{ gtfsShapeId: string; points: Point[] }> {
   const file = archive.findFile('shapes.txt');
   if (!file) return;
 
@@ -24,7 +24,7 @@ export async function* readShapes(
         const previous = all[index - 1];
         return lat !== previous?.lat || lon !== previous.lon;
       })
-      .map(({ lat, lon }): LatLon => [lat, lon]);
+      .map(({ lat, lon }): Point => [lat, lon]);
     if (points.length >= 2) yield { gtfsShapeId: requireText(rows[0], 'shape_id'), points };
   }
 }

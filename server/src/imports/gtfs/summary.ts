@@ -26,8 +26,10 @@ interface StoredFeed {
 
 export function getServiceDateRange({ calendars, exceptions }: Services) {
   const dates = [
-    ...calendars.flatMap((it) => (it.weekdays.length > 0 ? [it.startDate, it.endDate] : [])),
-    ...exceptions.flatMap((it) => (it.isAdded ? [it.date] : [])),
+    ...calendars.flatMap((calendar) =>
+      calendar.weekdays.length > 0 ? [calendar.startDate, calendar.endDate] : [],
+    ),
+    ...exceptions.flatMap((exception) => (exception.isAdded ? [exception.date] : [])),
   ].sort();
   return { firstServiceDate: dates[0] ?? null, lastServiceDate: dates.at(-1) ?? null };
 }
@@ -58,7 +60,7 @@ export function listFeedWarnings(summary: GtfsSummary, agency: { timezone: strin
 export function listTripWarnings(trips: GtfsTrip[], feed: StoredFeed): string[] {
   const { storedTripIds, shapeIdsByGtfsId, services } = feed;
   const serviceIds = new Set(
-    [...services.calendars, ...services.exceptions].map((it) => it.serviceId),
+    [...services.calendars, ...services.exceptions].map((service) => service.serviceId),
   );
   const storedTrips = trips.filter((trip) => storedTripIds.has(trip.id));
 

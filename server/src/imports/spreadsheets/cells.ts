@@ -42,7 +42,7 @@ export function getChoice<Choice extends string>(
   const key = toMatchKey(getCleanText(row, column));
   if (key === '') return undefined;
   const choices = Object.keys(spellingsByChoice) as Choice[];
-  const choice = choices.find((it) => it === key || spellingsByChoice[it].includes(key));
+  const choice = choices.find((name) => name === key || spellingsByChoice[name].includes(key));
   if (!choice) throw createValueError(row, column, choices.join(' or '));
   return choice;
 }

@@ -45,7 +45,9 @@ export function requireDate(row: CsvRow, column: string, dateOrder?: DateOrder):
 /** Returns the order that reads all of a column's dates, if exactly one does. */
 export function inferDateOrder(texts: string[]): DateOrder | undefined {
   const distinctTexts = [...new Set(texts)];
-  const orders = DATE_ORDERS.filter((order) => distinctTexts.every((it) => parseDate(it, order)));
+  const orders = DATE_ORDERS.filter((order) =>
+    distinctTexts.every((text) => parseDate(text, order)),
+  );
   return orders.length === 1 ? orders[0] : undefined;
 }
 

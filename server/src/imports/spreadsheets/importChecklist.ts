@@ -65,11 +65,13 @@ export async function importChecklist(transaction: Transaction, path: string) {
 
 function selectChecklists(row: CsvRow, checklists: Checklist[]): Checklist[] {
   const typeName = requireCleanText(row, 'vehicle_type');
-  const checklist = checklists.find((it) => toMatchKey(it.typeName) === toMatchKey(typeName));
+  const checklist = checklists.find(
+    (candidate) => toMatchKey(candidate.typeName) === toMatchKey(typeName),
+  );
   if (checklist) return [checklist];
   if (toMatchKey(typeName) === ALL_TYPES) return checklists;
 
-  const typeNames = checklists.map((it) => `"${it.typeName}"`).join(', ');
+  const typeNames = checklists.map((candidate) => `"${candidate.typeName}"`).join(', ');
   const problem =
     `no vehicle type is named "${typeName}". ` +
     `Use ${typeNames} or "${ALL_TYPES}", or run import-vehicles first.`;

@@ -45,7 +45,7 @@ export async function importVehicles(transaction: Transaction, path: string) {
   for (const fileType of file.types) {
     const type = await saveVehicleType(transaction, fileType);
     const typeVehicles = file.vehicles.filter(
-      (it) => toMatchKey(it.typeName) === toMatchKey(type.name),
+      (vehicle) => toMatchKey(vehicle.typeName) === toMatchKey(type.name),
     );
     for (const vehicle of typeVehicles) await saveVehicle(vehicle, type.id);
     types.push({ ...type, vehicleCount: typeVehicles.length });

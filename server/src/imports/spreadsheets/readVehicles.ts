@@ -61,7 +61,9 @@ export async function readVehicles(path: string, storedTypeNames: Map<string, st
     return { row, fleetNumber, typeName };
   });
 
-  const uniqueVehicles = new Map(vehicles.map((it) => [toMatchKey(it.fleetNumber), it]));
+  const uniqueVehicles = new Map(
+    vehicles.map((vehicle) => [toMatchKey(vehicle.fleetNumber), vehicle]),
+  );
   return { vehicles: [...uniqueVehicles.values()], types: [...types.values()] };
 }
 

@@ -1,4 +1,4 @@
-import type { Point } from '../line.js';
+import type { Point } from '../../geometry/line.js';
 import type { NodeIndex } from './nodeIndex.js';
 
 /** An outer ring followed by its holes. */

@@ -1,5 +1,5 @@
 import { InputError } from '../../imports/inputError.js';
-import type { Point } from '../line.js';
+import type { Point } from '../../geometry/line.js';
 import type { FeatureProperties } from '../schemas.js';
 import { assemblePolygons } from './assemblePolygons.js';
 import { classifyTags, isArea } from './classifyTags.js';

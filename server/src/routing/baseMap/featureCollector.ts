@@ -4,7 +4,7 @@ import {
   roundPoint,
   simplifyPoints,
   type Point,
-} from '../line.js';
+} from '../../geometry/line.js';
 import type { FeatureProperties } from '../schemas.js';
 import { isArea } from './classifyTags.js';
 

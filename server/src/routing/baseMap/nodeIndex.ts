@@ -1,4 +1,4 @@
-import type { Point } from '../line.js';
+import type { Point } from '../../geometry/line.js';
 
 const UNITS_PER_DEGREE = 1e7;
 const MEDIAN_SAMPLE_COUNT = 1000;

@@ -4,8 +4,8 @@ import {
   getDistanceM,
   getVerticesBetween,
   slicePoints,
-} from '../line.js';
-import type { Line, Point } from '../line.js';
+} from '../../geometry/line.js';
+import type { Line, Point } from '../../geometry/line.js';
 import { isUTurn, type StreetRoute } from '../streetRoute.js';
 import type { SnappedPoints } from '../valhalla/roadGraph.js';
 import { measureTurnDegrees } from '../geometricTurns.js';

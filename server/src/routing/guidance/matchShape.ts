@@ -1,5 +1,5 @@
 import { measureTurnDegrees } from '../geometricTurns.js';
-import { getPointAt, type Line } from '../line.js';
+import { getPointAt, type Line } from '../../geometry/line.js';
 import { MAX_TRACE_POINT_COUNT } from '../valhalla/config.js';
 import type { MatchMode, RoadGraph, VehicleDimensions } from '../valhalla/roadGraph.js';
 import { alignMatch, type MatchedInterval, type ShapeSample } from './alignMatch.js';

@@ -1,4 +1,4 @@
-import { createLine, getDistanceM, type Point } from '../line.js';
+import { createLine, getDistanceM, type Point } from '../../geometry/line.js';
 
 const MAX_SPUR_LENGTH_M = 20;
 const MAX_SPUR_BASE_WIDTH_M = 2;

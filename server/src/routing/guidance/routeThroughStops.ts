@@ -1,6 +1,12 @@
 import { ProblemError } from '../../http/problem.js';
 import { findRoute } from '../findRoute.js';
-import { createLine, getChordBearing, getDistanceM, type Line, type Point } from '../line.js';
+import {
+  createLine,
+  getChordBearing,
+  getDistanceM,
+  type Line,
+  type Point,
+} from '../../geometry/line.js';
 import type { RoadGraph, VehicleDimensions, Waypoint } from '../valhalla/roadGraph.js';
 import { findAnchors, type Anchor } from './alignMatch.js';
 

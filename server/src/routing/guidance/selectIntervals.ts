@@ -1,4 +1,4 @@
-import { getDistanceM } from '../line.js';
+import { getDistanceM } from '../../geometry/line.js';
 import type { MatchedInterval } from './alignMatch.js';
 
 export interface Match {

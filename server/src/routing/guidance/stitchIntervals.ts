@@ -1,5 +1,11 @@
-import { createLine, getDistanceM, getPointAt, getVerticesBetween, slicePoints } from '../line.js';
-import type { Line, Point } from '../line.js';
+import {
+  createLine,
+  getDistanceM,
+  getPointAt,
+  getVerticesBetween,
+  slicePoints,
+} from '../../geometry/line.js';
+import type { Line, Point } from '../../geometry/line.js';
 import { createBareRoute, getSpanAt } from '../streetRoute.js';
 import type { StreetRoute, StreetSpan, Turn } from '../streetRoute.js';
 import type { MatchedInterval, ShapeSample } from './alignMatch.js';

@@ -1,5 +1,10 @@
-import { accumulateDistancesM, createLine, getChordBearing, getTurnDegrees } from '../line.js';
-import type { Line, Point } from '../line.js';
+import {
+  accumulateDistancesM,
+  createLine,
+  getChordBearing,
+  getTurnDegrees,
+} from '../../geometry/line.js';
+import type { Line, Point } from '../../geometry/line.js';
 import type { Lane, LaneDirection } from '../schemas.js';
 import type { StreetRoute, StreetSpan, Turn } from '../streetRoute.js';
 import type { DrivingSide } from './config.js';

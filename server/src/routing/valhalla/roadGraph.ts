@@ -1,5 +1,5 @@
 import type { Actor } from '@valhallajs/valhallajs';
-import type { Point } from '../line.js';
+import type { Point } from '../../geometry/line.js';
 import type { StreetRoute } from '../streetRoute.js';
 import { parseLocation, parseRoute, type OsrmLocation, type OsrmRoute } from './parseRoute.js';
 

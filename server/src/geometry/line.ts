@@ -160,7 +160,8 @@ export function simplifyPoints(points: Point[], toleranceM: number): Point[] {
   return points.filter((_, index) => keptIndexes.has(index));
 }
 
-export function roundPoint([lat, lon]: Point, decimalCount: number): Point {
+/** The default of six decimals is about 0.1 m. */
+export function roundPoint([lat, lon]: Point, decimalCount = 6): Point {
   const scale = 10 ** decimalCount;
   return [Math.round(lat * scale) / scale, Math.round(lon * scale) / scale];
 }
