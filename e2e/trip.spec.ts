@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect, test as baseTest } from './support/fixtures';
 
@@ -43,6 +43,13 @@ const getStopRow = (page: Page, stopNumber: number) => page.getByTestId(`stop-${
 const getOnBoard = (page: Page) => page.getByRole('status', { name: /on board$/ });
 const getBanner = (page: Page) => page.getByTestId('turn-banner');
 const getEndTripButton = (page: Page) => getButton(page, 'End trip').last();
+
+async function dragToHeight(page: Page, source: Locator, y: number) {
+  await source.hover();
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize()!.width / 2, y, { steps: 12 });
+  await page.mouse.up();
+}
 
 function countArrivals(stopEvents: StopEventRow[]): number {
   return stopEvents.filter((event) => event.arrived_at !== null).length;
@@ -258,15 +265,21 @@ test('ending a trip early asks first and records it as abandoned', async ({
 
 test('dragging the stop panel up shows the whole list', async ({ page, driver }) => {
   await driver.goToTripRun();
-  const handle = getButton(page, 'Stop list');
 
-  await handle.hover();
-  await page.mouse.down();
-  await page.mouse.move(195, 200, { steps: 12 });
-  await page.mouse.up();
+  await dragToHeight(page, getStopRow(page, 1), 200);
 
-  await expect(handle).toHaveAttribute('aria-expanded', 'true');
+  await expect(getButton(page, 'Stop list')).toHaveAttribute('aria-expanded', 'true');
   await expect(getStopRow(page, 5)).toBeInViewport();
+});
+
+test('dragging the stop list down by its handle closes it', async ({ page, driver }) => {
+  await driver.goToTripRun();
+  await getButton(page, 'Stop list').click();
+  await expect(getStopRow(page, 5)).toBeInViewport();
+
+  await dragToHeight(page, getButton(page, 'Stop list'), 620);
+
+  await expect(page.getByTestId('stop-list')).toBeHidden();
 });
 
 test('Board stays in place under an undo bar, the offline banner and the stop list', async ({

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -40,38 +40,40 @@ export function StopPanel(props: StopPanelProps) {
   const { run, width, collapsedHeight, expandedHeight, isExpanded, onExpandedChange } = props;
   const { colors } = useAppTheme();
   const height = useSharedValue(collapsedHeight);
-  const isDragging = useSharedValue(false);
-  const restingHeight = isExpanded ? expandedHeight : collapsedHeight;
+  const [isDragging, setIsDragging] = useState(false);
+  const isListVisible = isExpanded || isDragging;
+  const contentHeight = isListVisible ? expandedHeight : collapsedHeight;
 
   useEffect(() => {
-    if (!isDragging.get()) height.set(withTiming(restingHeight, SNAP_ANIMATION));
-  }, [height, isDragging, restingHeight]);
+    if (!isDragging) height.set(withTiming(contentHeight, SNAP_ANIMATION));
+  }, [height, isDragging, contentHeight]);
+
+  function finishDrag(shouldExpand: boolean) {
+    setIsDragging(false);
+    onExpandedChange(shouldExpand);
+  }
 
   const drag = Gesture.Pan()
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart(() => {
-      isDragging.set(true);
-      scheduleOnRN(onExpandedChange, true);
-    })
+    .onStart(() => scheduleOnRN(setIsDragging, true))
     .onChange(({ changeY }) => {
       height.set(clamp(height.get() - changeY, collapsedHeight, expandedHeight));
     })
     .onEnd(({ velocityY }) => {
       const projectedHeight = height.get() - velocityY * FLING_PROJECTION_S;
-      const shouldExpand = projectedHeight > (collapsedHeight + expandedHeight) / 2;
-      isDragging.set(false);
-      height.set(withTiming(shouldExpand ? expandedHeight : collapsedHeight, SNAP_ANIMATION));
-      scheduleOnRN(onExpandedChange, shouldExpand);
+      scheduleOnRN(finishDrag, projectedHeight > (collapsedHeight + expandedHeight) / 2);
     });
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
 
   return (
     <Animated.View style={[styles.panel, { backgroundColor: colors.background }, heightStyle]}>
       {/* The content keeps its full height and is clipped, so the list is laid out only once. */}
-      <View style={{ height: restingHeight }}>
+      <View style={{ height: contentHeight }}>
         <GestureDetector gesture={drag}>
           <View collapsable={false}>
+            {/* The key keeps the release of a drag from also counting as a press. */}
             <PressTarget
+              key={String(isExpanded)}
               aria-label="Stop list"
               aria-expanded={isExpanded}
               onPress={() => onExpandedChange(!isExpanded)}
@@ -79,7 +81,7 @@ export function StopPanel(props: StopPanelProps) {
             >
               <View style={[styles.handleBar, { backgroundColor: colors.border }]} />
             </PressTarget>
-            {isExpanded ? (
+            {isListVisible && (
               <View style={styles.heading}>
                 <TripHeading run={run} />
                 <IconButton
@@ -88,17 +90,21 @@ export function StopPanel(props: StopPanelProps) {
                   onPress={() => onExpandedChange(false)}
                 />
               </View>
-            ) : (
-              <StopSummary
-                run={run}
-                width={width}
-                height={collapsedHeight - PANEL_HANDLE_HEIGHT}
-                onOpenList={() => onExpandedChange(true)}
-              />
+            )}
+            {/* It stays mounted during a drag, which would end if the touched view were removed. */}
+            {!isExpanded && (
+              <View style={isDragging && styles.hidden}>
+                <StopSummary
+                  run={run}
+                  width={width}
+                  height={collapsedHeight - PANEL_HANDLE_HEIGHT}
+                  onOpenList={() => onExpandedChange(true)}
+                />
+              </View>
             )}
           </View>
         </GestureDetector>
-        {isExpanded && (
+        {isListVisible && (
           <StopList
             run={run}
             width={width}
@@ -122,6 +128,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   handle: { height: PANEL_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  hidden: { position: 'absolute', width: '100%', opacity: 0 },
   handleBar: { width: 44, height: 5, borderRadius: 3 },
   heading: {
     flexDirection: 'row',
