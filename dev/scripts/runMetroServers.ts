@@ -5,7 +5,7 @@ import type { PreviewConfig } from '../preview/previewConfig';
 import { EXPO_ENVIRONMENT } from '../stack/expoCli';
 import { ROOT_DIRECTORY } from '../stack/paths';
 
-export interface MetroPorts {
+interface MetroPorts {
   phonePort: number;
   previewPort: number;
 }

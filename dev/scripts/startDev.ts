@@ -52,6 +52,15 @@ async function writeAgencyFiles(options: DevOptions, directory: string): Promise
   return { code: 'dev', ...agency, gtfsPath, mapPath: options.map, vehiclesPath };
 }
 
+/** Kept between runs, because a new secret signs every device out. */
+async function loadJwtSecret(dataDirectory: string): Promise<string> {
+  const secretPath = path.join(dataDirectory, 'jwt-secret');
+  if (!existsSync(secretPath)) {
+    await writeFile(secretPath, randomBytes(32).toString('hex'), { mode: 0o600 });
+  }
+  return readFile(secretPath, 'utf8');
+}
+
 async function startDev(): Promise<void> {
   const options = new Command('npm run dev --')
     .description('Starts the server, Metro for the phone, and the browser preview.')
@@ -85,7 +94,7 @@ async function startDev(): Promise<void> {
   const { serverUrl, stop } = await startServerProcess(storage, {
     port,
     host: SERVER_HOST,
-    jwtSecret: process.env.JWT_SECRET || randomBytes(32).toString('hex'),
+    jwtSecret: await loadJwtSecret(dataDirectory),
     corsOrigins: [getPreviewUrl(metroPorts), `http://127.0.0.1:${metroPorts.previewPort}`],
   });
   const blockId = options.gtfs ? undefined : DEMO_BLOCK_ID;

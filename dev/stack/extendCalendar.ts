@@ -11,9 +11,15 @@ const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'frida
 const COVERED_DAY_OFFSETS = Array.from({ length: 17 }, (_, index) => index - 2);
 
 function openArchive(feed: Uint8Array): Archive {
-  // Some feeds keep their files in a directory.
-  const entries = Object.entries(unzipSync(feed)).filter(([name]) => name.endsWith('.txt'));
-  return Object.fromEntries(entries.map(([name, bytes]) => [path.posix.basename(name), bytes]));
+  try {
+    const entries = Object.entries(
+      unzipSync(feed, { filter: ({ name }) => name.endsWith('.txt') }),
+    );
+    // Some feeds keep their files in a directory.
+    return Object.fromEntries(entries.map(([name, bytes]) => [path.posix.basename(name), bytes]));
+  } catch (error) {
+    throw new Error('The GTFS feed is not a readable zip file.', { cause: error });
+  }
 }
 
 function readRows(archive: Archive, fileName: string): CsvRow[] {

@@ -17,7 +17,7 @@ export interface AgencySource {
   vehiclesPath?: string;
 }
 
-export interface NewUser {
+interface NewUser {
   agencyCode: string;
   role: 'driver' | 'dispatcher';
   employeeId: string;

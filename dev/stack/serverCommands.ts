@@ -13,7 +13,7 @@ export interface ServerStorage {
   dataDirectory: string;
 }
 
-export interface ServerOptions {
+interface ServerOptions {
   port: number;
   /** Default: loopback only. */
   host?: string;

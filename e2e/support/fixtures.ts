@@ -28,6 +28,7 @@ interface WorkerFixtures {
 
 /** `page` is a clean install of the app on Sign in. An uncaught error in it fails the test. */
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   environment: [({}, provide) => provide(readEnvironment()), { scope: 'worker' }],
   takeAccount: [
     ({ environment }, provide, { workerIndex }) =>

@@ -28,10 +28,10 @@ async function startPreviewServer(keptDirectory: string | undefined) {
 
 /** Starts the preview, unless PREVIEW_URL names a running one, and the real server. */
 export default async function startEnvironment() {
-  const { PREVIEW_URL, PREVIEW_EXPORT_DIRECTORY } = process.env;
-  const preview = PREVIEW_URL
-    ? { url: new URL(PREVIEW_URL).origin, stop: async () => {} }
-    : await startPreviewServer(PREVIEW_EXPORT_DIRECTORY);
+  const runningUrl = process.env.PREVIEW_URL;
+  const preview = runningUrl
+    ? { url: new URL(runningUrl).origin, stop: async () => {} }
+    : await startPreviewServer(process.env.PREVIEW_EXPORT_DIRECTORY);
   const { stack, stop } = await startTemporaryStack({ corsOrigins: [preview.url] }).catch(
     async (error: unknown) => {
       await preview.stop();

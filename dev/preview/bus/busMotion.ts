@@ -27,7 +27,7 @@ export interface Bus {
 }
 
 /** The part of `path` that the bus drives from one stop to the next. */
-export interface Leg {
+interface Leg {
   path: Path;
   startM: number;
   lengthM: number;

@@ -9,16 +9,16 @@ export type NetworkMode = 'online' | 'slow' | 'offline';
 export type GpsSignal = 'good' | 'weak' | 'none';
 
 /** `frozen` repeats the last fix, speed included, so that a moving screen can be examined. */
-export type Playback = 'paused' | 'playing' | 'frozen';
+type Playback = 'paused' | 'playing' | 'frozen';
 
-export interface DeviceOutput {
+interface DeviceOutput {
   kind: 'speech' | 'haptic' | 'link';
   text: string;
   timestampMs: number;
 }
 
 /** What the simulated phone and bus keep outside the app. It survives an app restart. */
-export interface DeviceState {
+interface DeviceState {
   agencyId: string | null;
   networkMode: NetworkMode;
   locationAccess: LocationAccess;

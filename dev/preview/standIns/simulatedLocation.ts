@@ -3,7 +3,7 @@ import type { ForegroundMonitor } from '@/services/sync/deviceSignals';
 
 import type { DeviceStore } from '../device/deviceStore';
 
-export interface SimulatedLocationSource extends LocationSource {
+interface SimulatedLocationSource extends LocationSource {
   /** Passes fixes to the app if the operating system would. */
   deliverFixes: FixHandler;
 }
