@@ -5,6 +5,8 @@ import type { Logger } from 'pino';
 import { CONNECTION_TIMEOUT_MS } from '../database/database.js';
 import { NOTIFICATION_CHANNEL, type Notification } from './notifications.js';
 
+/** Identifies the connection in pg_stat_activity. */
+export const LISTENER_APPLICATION_NAME = 'runcard-listener';
 const RECONNECT_DELAY_MS = 500;
 const HEARTBEAT_INTERVAL_MS = 5000;
 
@@ -12,18 +14,20 @@ interface ListenerOptions {
   databaseUrl: string;
   logger: Logger;
   onNotification(notification: Notification): void;
+  onDisconnect(): void;
   /** Notifications sent since the connection was lost are gone. */
   onReconnect(): void;
 }
 
 /** Holds a LISTEN connection, and replaces it whenever it is lost. */
 export async function startListener(options: ListenerOptions) {
-  const { databaseUrl, logger, onNotification, onReconnect } = options;
+  const { databaseUrl, logger, onNotification, onDisconnect, onReconnect } = options;
   let isStopped = false;
 
   async function connect(): Promise<pg.Client> {
     const client = new pg.Client({
       connectionString: databaseUrl,
+      application_name: LISTENER_APPLICATION_NAME,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: HEARTBEAT_INTERVAL_MS,
     });
@@ -47,9 +51,12 @@ export async function startListener(options: ListenerOptions) {
 
   async function keepConnected(): Promise<void> {
     while (!isStopped) {
-      if (currentClient) await waitUntilLost(currentClient);
-      currentClient = null;
-      if (isStopped) return;
+      if (currentClient) {
+        await waitUntilLost(currentClient);
+        currentClient = null;
+        if (isStopped) return;
+        onDisconnect();
+      }
       await sleep(RECONNECT_DELAY_MS);
       currentClient = await connect().catch(() => null);
       if (currentClient && !isStopped) {
@@ -64,6 +71,7 @@ export async function startListener(options: ListenerOptions) {
   const loop = keepConnected();
 
   return {
+    isConnected: () => currentClient !== null,
     async stop() {
       isStopped = true;
       await currentClient?.end();

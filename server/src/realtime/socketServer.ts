@@ -24,20 +24,24 @@ export async function startSocketServer(dependencies: Dependencies) {
   const server = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
   const topics = new EventEmitter<Record<string, [Notification]>>().setMaxListeners(0);
 
+  const dispatcherSockets = new Set<WebSocket>();
   const listener = await startListener({
     databaseUrl: config.databaseUrl,
     logger,
     onNotification: (notification) => topics.emit(notification.topic, notification),
+    // A console must not look connected while it misses alerts. A driver can still send them.
+    onDisconnect: () => closeSockets(dispatcherSockets, CLOSE_CODES.serviceRestart),
     // Clients catch up on what they missed when they reconnect.
-    onReconnect: () => closeSockets(CLOSE_CODES.serviceRestart),
+    onReconnect: () => closeSockets(server.clients, CLOSE_CODES.serviceRestart),
   });
-
-  function closeSockets(code: number): void {
-    for (const socket of server.clients) socket.close(code);
-  }
 
   function subscribe(socket: WebSocket, caller: Caller): void {
     const { agencyId, role, userId } = caller;
+    if (role === 'dispatcher') {
+      if (!listener.isConnected()) return socket.close(CLOSE_CODES.tryAgainLater);
+      dispatcherSockets.add(socket);
+      socket.on('close', () => dispatcherSockets.delete(socket));
+    }
     const handleNotification = serveConnection(socket, caller, dependencies);
     for (const topic of [getRoleTopic(agencyId, role), getUserTopic(agencyId, userId)]) {
       topics.on(topic, handleNotification);
@@ -68,13 +72,17 @@ export async function startSocketServer(dependencies: Dependencies) {
     /** Asks clients to reconnect, which takes them to another process. */
     async stop() {
       server.close();
-      closeSockets(CLOSE_CODES.goingAway);
+      closeSockets(server.clients, CLOSE_CODES.goingAway);
       await listener.stop();
     },
     terminateSockets() {
       for (const socket of server.clients) socket.terminate();
     },
   };
+}
+
+function closeSockets(sockets: Set<WebSocket>, code: number): void {
+  for (const socket of sockets) socket.close(code);
 }
 
 function refuseUpgrade(stream: Duplex, status: number): void {

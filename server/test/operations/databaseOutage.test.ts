@@ -1,5 +1,6 @@
 import { afterAll, expect, inject, onTestFinished, test, vi } from 'vitest';
 import { createLogger } from '../../src/logger.js';
+import { LISTENER_APPLICATION_NAME } from '../../src/realtime/listener.js';
 import { createTemporaryDatabase, executeOnCluster } from '../support/postgres.js';
 import { buildAlert } from '../support/records.js';
 import { createScenario } from '../support/scenario.js';
@@ -18,6 +19,19 @@ async function startProxiedServer() {
     await proxy.stop();
   });
   return { proxy, server, ...(await createScenario(server)) };
+}
+
+/** Ends the LISTEN connection and refuses new ones, as a full PostgreSQL does. The pool works on. */
+async function blockListener() {
+  const { name } = temporaryDatabase;
+  await executeOnCluster(`alter database "${name}" allow_connections false`);
+  onTestFinished(async () => {
+    await executeOnCluster(`alter database "${name}" allow_connections true`);
+  });
+  await executeOnCluster(
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity
+     where datname = '${name}' and application_name = '${LISTENER_APPLICATION_NAME}'`,
+  );
 }
 
 test('requests get 503 while PostgreSQL is down, and succeed when it is back', async () => {
@@ -45,8 +59,8 @@ test('an alert on a socket is answered with retry while PostgreSQL is down', asy
 });
 
 test('after an outage, sockets are told to reconnect and LISTEN works again', async () => {
-  const { proxy, server, dispatcher, shift, sync } = await startProxiedServer();
-  const socketBefore = await openSocket(server, dispatcher);
+  const { proxy, server, driver, dispatcher, shift, sync } = await startProxiedServer();
+  const socketBefore = await openSocket(server, driver);
   socketBefore.send({ type: 'ping' });
   await socketBefore.takeEvent('pong');
 
@@ -59,6 +73,26 @@ test('after an outage, sockets are told to reconnect and LISTEN works again', as
   await socketAfter.takeEvent('pong');
   await sync([buildAlert(shift)]);
   expect((await socketAfter.takeEvent('alert')).data.status).toBe('raised');
+});
+
+test("a dispatcher's socket closes when LISTEN is lost, since it would miss alerts", async () => {
+  const { server, dispatcher } = await startProxiedServer();
+  const socket = await openSocket(server, dispatcher);
+  socket.send({ type: 'ping' });
+  await socket.takeEvent('pong');
+
+  await blockListener();
+
+  expect(await socket.closeCode).toBe(1012);
+});
+
+test("a dispatcher's new socket is refused until LISTEN is restored", async () => {
+  const { server, dispatcher } = await startProxiedServer();
+  await blockListener();
+
+  const socket = await openSocket(server, dispatcher);
+
+  expect(await socket.closeCode).toBeOneOf([1012, 1013]);
 });
 
 test('the server survives the termination of its backends in the middle of a transaction', async () => {
