@@ -14,6 +14,10 @@ const BACKGROUND_LOCATION_USAGE = `${LOCATION_USAGE} “Always” keeps this wor
 
 const serverUrl = process.env.RUNCARD_SERVER_URL || undefined;
 const mapboxAccessToken = process.env.RUNCARD_MAPBOX_TOKEN || undefined;
+// Expo sets NODE_ENV to "production" when it bundles a release build.
+if (process.env.NODE_ENV === 'production' && !serverUrl?.startsWith('https://')) {
+  throw new Error('A release build needs RUNCARD_SERVER_URL, starting with https://.');
+}
 if (mapboxAccessToken && !mapboxAccessToken.startsWith('pk.')) {
   throw new Error(
     'RUNCARD_MAPBOX_TOKEN is embedded in the app, so it must be a public token (pk.).',

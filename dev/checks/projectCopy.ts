@@ -7,6 +7,8 @@ import { promisify } from 'node:util';
 import { EXPO_ENVIRONMENT } from '../stack/expoCli';
 import { ROOT_DIRECTORY } from '../stack/paths';
 
+/** A release bundle cannot be exported without an address. The checks never contact it. */
+const SERVER_URL = 'https://runcard.invalid';
 const LINKED_PATHS = ['node_modules', 'server/node_modules'];
 const SKIPPED_PATHS = [...LINKED_PATHS, '.git', 'android', 'ios', 'dev/.data', 'server/data'];
 
@@ -37,7 +39,7 @@ export function withProjectCopy<Result>(work: (directory: string) => Promise<Res
 
 /** Returns the command's standard output. Rejects with its error output if it fails. */
 export async function runCommand(directory: string, command: string, args: string[]) {
-  const env = { ...process.env, ...EXPO_ENVIRONMENT, CI: '1' };
+  const env = { ...process.env, ...EXPO_ENVIRONMENT, CI: '1', RUNCARD_SERVER_URL: SERVER_URL };
   const { stdout } = await promisify(execFile)(command, args, { cwd: directory, env });
   return stdout;
 }
