@@ -17,13 +17,24 @@ test('replaces a file in the document directory', async () => {
   expect(await storage.getUri('map.json')).toMatch(/^file:.*\/document\/map\.json$/);
 });
 
-test('keeps the old content when the disk fills during a write', async () => {
-  await storage.writeText('map.json', 'old');
+function fillDiskDuringWrites() {
   const { write } = File.prototype;
   jest.spyOn(File.prototype, 'write').mockImplementation(function (this: File, content) {
     write.call(this, content.slice(0, 1));
     throw new Error('No space left on device');
   });
+}
+
+test('frees the space of a write that fills the disk', async () => {
+  fillDiskDuringWrites();
+
+  await expect(storage.writeText('map.json', 'new')).rejects.toThrow('No space');
+  expect(await storage.getUri('map.json.tmp')).toBeNull();
+});
+
+test('keeps the old content when the disk fills during a write', async () => {
+  await storage.writeText('map.json', 'old');
+  fillDiskDuringWrites();
 
   await expect(storage.writeText('map.json', 'new')).rejects.toThrow('No space');
   expect(await readText('map.json')).toBe('old');

@@ -6,6 +6,10 @@ export function getStoredFile(fileName: string): File {
   return new File(Paths.document, fileName);
 }
 
+function deleteIfPresent(file: File): void {
+  if (file.exists) file.delete();
+}
+
 export function createFileStorage(): FileStorage {
   return {
     async getUri(fileName) {
@@ -19,12 +23,14 @@ export function createFileStorage(): FileStorage {
     async writeText(fileName, text) {
       // `write` is not atomic, so a full disk would otherwise leave a truncated file in service.
       const temporaryFile = getStoredFile(`${fileName}.tmp`);
-      temporaryFile.write(text);
+      try {
+        temporaryFile.write(text);
+      } catch (error) {
+        deleteIfPresent(temporaryFile);
+        throw error;
+      }
       temporaryFile.moveSync(getStoredFile(fileName), { overwrite: true });
     },
-    async deleteFile(fileName) {
-      const file = getStoredFile(fileName);
-      if (file.exists) file.delete();
-    },
+    deleteFile: async (fileName) => deleteIfPresent(getStoredFile(fileName)),
   };
 }

@@ -1,4 +1,4 @@
-import { AppState, DeviceEventEmitter } from 'react-native';
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
 import { createForegroundMonitor } from './foregroundMonitor';
 
@@ -16,6 +16,17 @@ test('reports each return to the foreground, also from an iOS system prompt', ()
   emitStates('inactive', 'background', 'active', 'inactive', 'active');
 
   expect(listener).toHaveBeenCalledTimes(2);
+});
+
+test('reports the closing of quick settings on Android', () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const listener = jest.fn();
+  createForegroundMonitor().subscribe(listener);
+  platform.restore();
+
+  DeviceEventEmitter.emit('focus');
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test('reports nothing after unsubscribing', () => {

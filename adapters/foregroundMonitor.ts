@@ -1,14 +1,20 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { ForegroundMonitor } from '@/services/sync/deviceSignals';
 
 export function createForegroundMonitor(): ForegroundMonitor {
   return {
     subscribe(listener) {
-      const subscription = AppState.addEventListener('change', (state) => {
+      const stateSubscription = AppState.addEventListener('change', (state) => {
         if (state === 'active') listener();
       });
-      return () => subscription.remove();
+      // The app stays active under Android's quick settings, where location can be switched off.
+      const focusSubscription =
+        Platform.OS === 'android' ? AppState.addEventListener('focus', () => listener()) : null;
+      return () => {
+        stateSubscription.remove();
+        focusSubscription?.remove();
+      };
     },
   };
 }
