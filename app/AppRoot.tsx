@@ -9,7 +9,7 @@ import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { FONT_FAMILIES } from '@/constants/theme';
@@ -47,7 +47,8 @@ export function AppRoot({ services, platform }: { services: Services; platform: 
   if (!isReady) return null;
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
+      {/* Without initial metrics, nothing is drawn for the first frames after the splash screen. */}
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <PlatformContext value={platform}>
             <AppThemeProvider themeMode={themeMode} textSize={textSize}>

@@ -28,7 +28,7 @@ export function BannerRow({ icon, text, foreground, background, action }: Banner
   const message = (
     <>
       <Icon name={icon} size={20} color={foreground} />
-      <AppText {...textProps} aria-live="polite" style={action ? styles.fill : styles.shrink}>
+      <AppText {...textProps} style={action ? styles.fill : styles.shrink}>
         {text}
       </AppText>
     </>
@@ -36,12 +36,14 @@ export function BannerRow({ icon, text, foreground, background, action }: Banner
   if (!action) {
     return (
       <View style={fillStyle}>
-        <View style={styles.row}>{message}</View>
+        <View aria-live="polite" style={styles.row}>
+          {message}
+        </View>
       </View>
     );
   }
   return (
-    <PressTarget onPress={action.onPress} style={fillStyle}>
+    <PressTarget aria-live="polite" onPress={action.onPress} style={fillStyle}>
       <View style={[styles.row, styles.pressable]}>
         {message}
         <AppText {...textProps} weight="bold" style={styles.actionLabel}>

@@ -1,16 +1,26 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmergencyLayer } from '@/app/screens/emergency/EmergencyLayer';
 import { ScreenChromeProvider } from '@/context/screenChrome';
-import { useDriverServices } from '@/context/services';
+import { useDriverServices, usePlatform } from '@/context/services';
 
 import { RecoveryScreen } from './RecoveryScreen';
 import { ShellBanners } from './ShellBanners';
 
 const BANNERS = <ShellBanners />;
+
+/** Keeps the screen on during a trip, whichever screen is shown. */
+function useTripWakeLock(): void {
+  const { screenWakeLock } = usePlatform();
+  const isTripRunning = useStore(useDriverServices().trip.store, (state) => state.run !== null);
+  useEffect(
+    () => (isTripRunning ? screenWakeLock.acquire() : undefined),
+    [isTripRunning, screenWakeLock],
+  );
+}
 
 /** Draws SOS and the emergency screen above `children`, and outside their error boundary. */
 export function DriverShell({ children }: { children: ReactNode }) {
@@ -20,6 +30,7 @@ export function DriverShell({ children }: { children: ReactNode }) {
     emergency.store,
     (state) => state.alert !== null && !state.isMinimized,
   );
+  useTripWakeLock();
   return (
     <ScreenChromeProvider banners={BANNERS} hasSosButton={hasShift}>
       <View collapsable={false} aria-hidden={isCovered} style={styles.screens}>

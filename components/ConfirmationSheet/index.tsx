@@ -1,4 +1,5 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,9 +11,8 @@ interface ConfirmationSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' |
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  isLoading?: boolean;
-  /** The caller closes the sheet. */
-  onConfirm(): void;
+  /** The caller closes the sheet. While a returned promise is pending, presses are ignored. */
+  onConfirm(): unknown;
 }
 
 export function ConfirmationSheet({
@@ -20,10 +20,20 @@ export function ConfirmationSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
-  isLoading,
   onConfirm,
   ...sheetProps
 }: ConfirmationSheetProps) {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function handleConfirm() {
+    setIsConfirming(true);
+    try {
+      await onConfirm();
+    } finally {
+      setIsConfirming(false);
+    }
+  }
+
   return (
     <Sheet {...sheetProps}>
       <AppText variant="bodyLarge" color="textSecondary">
@@ -33,8 +43,8 @@ export function ConfirmationSheet({
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'gradient'}
-          isLoading={isLoading}
-          onPress={() => onConfirm()}
+          isLoading={isConfirming}
+          onPress={handleConfirm}
         />
         <CancelButton label={cancelLabel} />
       </ButtonGroup>

@@ -22,6 +22,8 @@ export function FormTextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   return (
     <TextField
+      // iOS follows the caret with the form's scroll view only if the field does not scroll itself.
+      scrollEnabled={!fieldProps.multiline}
       {...fieldProps}
       ref={ref}
       value={value}

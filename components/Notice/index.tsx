@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { PressTarget } from '@/components/PressTarget';
 import { RADII, SPACING, TARGET_SIZES, TONES, type Tone } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface NoticeProps {
   title: string;
@@ -14,7 +15,7 @@ interface NoticeProps {
   action?: { label: string; onPress(): void };
 }
 
-/** An inline message, announced by screen readers when it appears. */
+/** An inline message, announced by screen readers when it appears unless it is neutral. */
 export function Notice({
   title,
   detail,
@@ -24,12 +25,9 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useAppTheme();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(tone === 'neutral' ? null : title);
   return (
-    <View
-      role="alert"
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[background] }]}
-    >
+    <View role="alert" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />
       <View style={styles.text}>
         <AppText weight="semibold" color={foreground}>

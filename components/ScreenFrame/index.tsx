@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, type ReactNode, type RefObject } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -14,6 +14,8 @@ import { StatusBanners } from '@/components/StatusBanners';
 import { TopBar, type TopBarProps } from '@/components/TopBar';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
+import { useFocusedFieldScroll } from '@/hooks/useFocusedFieldScroll';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 interface ScreenFrameProps extends Partial<TopBarProps> {
@@ -26,11 +28,11 @@ interface ScreenFrameProps extends Partial<TopBarProps> {
    * `intro` always takes the left half.
    */
   isScrollable?: boolean;
-  /** Stays at the bottom, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. A phone in landscape has room for only one of them. */
   footer?: ReactNode;
   hasFooterBorder?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -51,6 +53,12 @@ export function ScreenFrame({
   const { isShort } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const ownScrollRef = useRef<ScrollView>(null);
+  const contentRef = scrollRef ?? ownScrollRef;
+  useFocusedFieldScroll(() => contentRef.current);
+
+  const isFooterShown = Boolean(footer) && !(isShort && isKeyboardVisible);
   const isSplit = Boolean(intro) && (isShort || !isScrollable);
   const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
   const mainPadding = isSplit ? { paddingRight: insets.right } : sidePadding;
@@ -73,7 +81,10 @@ export function ScreenFrame({
               { paddingLeft: insets.left, paddingBottom: bottomInset, borderColor: colors.border },
             ]}
           >
-            <ScrollView contentContainerStyle={[styles.column, styles.scrollContent]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.scrollContent]}
+            >
               {intro}
             </ScrollView>
           </View>
@@ -82,7 +93,7 @@ export function ScreenFrame({
           <View style={[styles.fill, mainPadding]}>
             {isScrollable ? (
               <ScrollView
-                ref={scrollRef}
+                ref={contentRef}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.column, styles.scrollContent, contentStyle]}
               >
@@ -93,7 +104,7 @@ export function ScreenFrame({
               <View style={[styles.fill, styles.column, contentStyle]}>{children}</View>
             )}
           </View>
-          {Boolean(footer) && (
+          {isFooterShown && (
             <View
               style={[
                 mainPadding,

@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -13,6 +14,7 @@ import { IconButton } from '@/components/IconButton';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
 import { useScreenChrome } from '@/context/screenChrome';
 import { useAppTheme } from '@/context/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
@@ -28,7 +30,9 @@ export interface SheetProps {
 
 /** A bottom sheet as tall as its content. It is drawn above the navigator and below SOS. */
 export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
-  if (!isOpen) return null;
+  // Otherwise the sheet would also cover a screen that a toast opens above its own.
+  const isScreenFocused = useIsFocused();
+  if (!isOpen || !isScreenFocused) return null;
   return (
     <Portal>
       <OpenSheet {...sheetProps} />
@@ -48,6 +52,7 @@ function OpenSheet({ onClose, title, accessory, children }: Omit<SheetProps, 'is
     sheetRef.current?.close();
   }
   useBackHandler(closeSheet);
+  useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
 
   const isInSidebar = sidebarWidth > 0;

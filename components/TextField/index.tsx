@@ -66,6 +66,8 @@ export function TextField({
         error={isInvalid || Boolean(errorText)}
         allowFontScaling={false}
         maxFontSizeMultiplier={1}
+        // In landscape, Android would otherwise edit in a full-screen view that covers SOS.
+        disableFullscreenUI
         keyboardAppearance={name === 'night' ? 'dark' : 'light'}
         outlineStyle={styles.outline}
         style={[

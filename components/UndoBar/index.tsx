@@ -6,6 +6,7 @@ import { PressTarget } from '@/components/PressTarget';
 import { TimedFill } from '@/components/TimedFill';
 import { RADII, SPACING, TARGET_SIZES } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface UndoBarProps {
   message: string;
@@ -17,8 +18,9 @@ interface UndoBarProps {
 
 export function UndoBar({ message, durationMs, onUndo, style }: UndoBarProps) {
   const { colors } = useAppTheme();
+  useAnnouncement(message);
   return (
-    <View aria-live="polite" style={[styles.bar, { backgroundColor: colors.banner }, style]}>
+    <View style={[styles.bar, { backgroundColor: colors.banner }, style]}>
       <AppText variant="bodyLarge" color="onBanner" numberOfLines={2} style={styles.message}>
         {message}
       </AppText>

@@ -31,10 +31,10 @@ const SPEED_MPS = 10;
 const SESSION = {
   accessToken: 'token',
   mustSetPassword: false,
-  user: { id: 'driver', agencyId: 'agency', role: 'driver' },
+  user: { id: 'driver', agencyId: 'agency', role: 'driver', displayName: 'Dana Reyes' },
   agency: { id: 'agency', timezone: 'UTC', units: 'metric', fareTypes: [] as unknown },
 } as Session;
-const BLOCK = { id: '12A', serviceDate: '2027-01-11' } as Block;
+const BLOCK = { id: '12A', name: 'Block 12A', kind: 'vehicle', serviceDate: '2027-01-11' } as Block;
 
 const TRIP: Trip = {
   id: 'trip',
@@ -85,7 +85,7 @@ const RESPONSES: Record<string, unknown> = {
   '/trips': [TRIP],
   '/trips/trip/guidance': GUIDANCE,
 };
-const TRANSPORT: Transport = {
+export const TRANSPORT: Transport = {
   serverUrl: 'https://runcard.test',
   createWebSocket: () => ({ send() {}, close() {} }) as unknown as WebSocket,
   async httpAdapter(config) {
@@ -101,7 +101,7 @@ const SAFE_AREA = {
 };
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-async function startTrip(device: FakeDevice) {
+export async function startTrip(device: FakeDevice) {
   const services = await device.startApp();
   await services.session.signIn({ employeeId: '4417', password: 'password' });
   await services.waitUntilSettled();

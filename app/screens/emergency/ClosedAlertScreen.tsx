@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useAppTheme } from '@/context/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getAlertPhase, type EmergencyAlert } from '@/services/emergency/emergency';
 
 import { AlertDetailRows } from './AlertDetailRows';
@@ -17,6 +18,7 @@ export function ClosedAlertScreen({ alert }: { alert: EmergencyAlert }) {
   const leaveButtonProps = useLeaveAlert();
   const isNight = useAppTheme().name === 'night';
   const phase = getAlertPhase(alert);
+  useAnnouncement(ALERT_PRESENTATIONS[phase].title);
   return (
     <View style={StyleSheet.absoluteFill}>
       {/* Overrides the trip screen's style, which is still mounted underneath. */}

@@ -1,13 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -16,6 +9,7 @@ import { CallDispatchButton } from '@/components/CallDispatchButton';
 import { MAX_FORM_WIDTH, RADII, SPACING, TARGET_SIZES } from '@/constants/theme';
 import { useAgency, useDriverServices } from '@/context/services';
 import { useAppTheme } from '@/context/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getAlertPhase, type EmergencyAlert } from '@/services/emergency/emergency';
 
@@ -42,7 +36,7 @@ export function EmergencyScreen({ alert }: { alert: EmergencyAlert }) {
   const { icon, title, detail } = ALERT_PRESENTATIONS[phase];
 
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   const headline = (
     <View style={styles.headline}>
@@ -87,7 +81,6 @@ export function EmergencyScreen({ alert }: { alert: EmergencyAlert }) {
 
 function EmergencyActions({ isCallOffered }: { isCallOffered: boolean }) {
   const { emergency } = useDriverServices();
-
   const { dispatchPhone } = useAgency();
   const leaveButtonProps = useLeaveAlert();
   return (

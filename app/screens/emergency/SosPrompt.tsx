@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { TimedFill } from '@/components/TimedFill';
 import { RADII, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOverlayTop } from '@/hooks/useOverlayTop';
 import { SECOND_MS } from '@/utils/time';
 
@@ -33,7 +34,6 @@ export function SosPrompt({ phase, right, ...confirmationProps }: SosPromptProps
   return (
     <View
       role="alert"
-      aria-live="assertive"
       style={[styles.card, { top, right, width, backgroundColor: colors.emergency }]}
     >
       {phase === 'holding' ? (
@@ -49,6 +49,7 @@ export function SosPrompt({ phase, right, ...confirmationProps }: SosPromptProps
 }
 
 function PromptTitle({ text, secondsLeft }: { text: string; secondsLeft?: number }) {
+  useAnnouncement(text);
   return (
     <View style={styles.row}>
       <Icon name="alarm-light" size={28} color="onEmergency" />

@@ -13,6 +13,7 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { SPACING } from '@/constants/theme';
 import { useAgency, useDriverServices } from '@/context/services';
 import type { InspectionDraft } from '@/database/documents';
+import { useFocusedFieldScroll } from '@/hooks/useFocusedFieldScroll';
 import { useRecoveredPhotos } from '@/hooks/usePhotoPicker';
 import { useTypingLock } from '@/hooks/useTypingLock';
 import { parseWholeNumber } from '@/services/inspections/inspectionForm';
@@ -42,6 +43,7 @@ export function InspectionForm(props: InspectionFormProps) {
   const isTypingLocked = useTypingLock();
   const { form, answeredCount } = useInspectionForm(kind, items, storedDraft);
   const listRef = useRef<FlashListRef<ChecklistItem>>(null);
+  useFocusedFieldScroll(() => listRef.current?.getNativeScrollRef());
   const [step, setStep] = useState<'editing' | 'confirming_odometer' | 'not_saved'>('editing');
 
   const { vehicle } = shift;
@@ -128,7 +130,7 @@ export function InspectionForm(props: InspectionFormProps) {
       <ConfirmationSheet
         isOpen={step === 'confirming_odometer'}
         title="Check the odometer"
-        message={`Your reading is below the last one, ${lastOdometer?.toLocaleString('en-US')} ${odometerUnit}.`}
+        message={`The last reading was ${lastOdometer?.toLocaleString('en-US')} ${odometerUnit}. Yours is lower.`}
         confirmLabel="It’s correct, submit"
         cancelLabel="Change reading"
         onConfirm={submitInspection}

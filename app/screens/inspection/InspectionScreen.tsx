@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import type { RootScreenProps } from '@/app/routes';
 import { LoadError } from '@/components/LoadError';
@@ -8,6 +7,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { useDriverServices } from '@/context/services';
 import type { InspectionDraft } from '@/database/documents';
 import { useChecklist } from '@/hooks/useLists';
+import { useOpenShift } from '@/hooks/useOpenShift';
 
 import { InspectionForm } from './InspectionForm';
 
@@ -15,9 +15,9 @@ const TITLES = { pre: 'Pre-trip inspection', post: 'Post-trip inspection' };
 
 export function InspectionScreen({ navigation, route }: RootScreenProps<'Inspection'>) {
   const { kind } = route.params;
-  const { shift: shiftService, inspections } = useDriverServices();
-  const shift = useStore(shiftService.store, (state) => state.shift);
-  const checklist = useChecklist(shift?.vehicle.typeId ?? '');
+  const { inspections } = useDriverServices();
+  const shift = useOpenShift();
+  const checklist = useChecklist(shift.vehicle.typeId);
   const [stored, setStored] = useState<{ draft: InspectionDraft | null } | null>(null);
   useEffect(() => {
     void inspections.readDraft(kind).then((draft) => setStored({ draft }));
@@ -30,7 +30,7 @@ export function InspectionScreen({ navigation, route }: RootScreenProps<'Inspect
   }
 
   const frame = { title: TITLES[kind], onBack: navigation.goBack };
-  if (shift && stored && checklist.data) {
+  if (stored && checklist.data) {
     return (
       <InspectionForm
         {...frame}
@@ -45,7 +45,11 @@ export function InspectionScreen({ navigation, route }: RootScreenProps<'Inspect
   return (
     <ScreenFrame {...frame}>
       {checklist.isError && !checklist.data ? (
-        <LoadError subject="the checklist" onRetry={checklist.refetch} />
+        <LoadError
+          subject="the checklist"
+          onRetry={checklist.refetch}
+          isRetrying={checklist.isFetching}
+        />
       ) : (
         <Skeleton label="Loading checklist" heights={[56, 116, 116, 116, 116]} />
       )}

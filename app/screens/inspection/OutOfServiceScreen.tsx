@@ -10,18 +10,15 @@ import { DetailRow } from '@/components/DetailRow';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useAgency, useDriverServices } from '@/context/services';
+import { useOpenShift } from '@/hooks/useOpenShift';
 
 export function OutOfServiceScreen({ navigation }: RootScreenProps<'OutOfService'>) {
-  const { shift: shiftService, inspections } = useDriverServices();
-
+  const { inspections } = useDriverServices();
   const { dispatchPhone } = useAgency();
-  const shift = useStore(shiftService.store, (state) => state.shift);
-  const defects = useStore(
-    inspections.store,
-    (state) => state.vehicleLocks[shift?.vehicle.id ?? ''],
-  );
-  const isCleared = shift !== null && !defects;
-  const isInspected = shift?.status === 'post_trip';
+  const { vehicle, status } = useOpenShift();
+  const defects = useStore(inspections.store, (state) => state.vehicleLocks[vehicle.id]);
+  const isCleared = !defects;
+  const isInspected = status === 'post_trip';
 
   useEffect(() => {
     if (!isCleared) return;
@@ -53,7 +50,7 @@ export function OutOfServiceScreen({ navigation }: RootScreenProps<'OutOfService
 
   return (
     <ScreenFrame
-      title={`Bus ${shift?.vehicle.fleetNumber ?? ''}`}
+      title={`Bus ${vehicle.fleetNumber}`}
       onBack={navigation.goBack}
       footer={footer}
       hasFooterBorder={false}

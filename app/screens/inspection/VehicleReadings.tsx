@@ -20,7 +20,13 @@ interface VehicleReadingsProps {
 
 export function VehicleReadings(props: VehicleReadingsProps) {
   const { control, energyKind, odometerUnit, defects, isTypingLocked } = props;
-  const fieldProps = { control, editable: !isTypingLocked, style: styles.field };
+  const fieldProps = {
+    control,
+    editable: !isTypingLocked,
+    inputMode: 'numeric',
+    // The number pad of iOS has no key that closes it unless one is asked for.
+    returnKeyType: 'done',
+  } as const;
   return (
     <View style={styles.section}>
       {defects.length > 0 && (
@@ -38,7 +44,6 @@ export function VehicleReadings(props: VehicleReadingsProps) {
           name="odometer"
           label="Odometer"
           suffix={odometerUnit}
-          inputMode="numeric"
           maxLength={9}
           style={styles.wideField}
         />
@@ -47,8 +52,8 @@ export function VehicleReadings(props: VehicleReadingsProps) {
           name="energyPct"
           label={energyKind === 'electric' ? 'Charge' : 'Fuel'}
           suffix="%"
-          inputMode="numeric"
           maxLength={3}
+          style={styles.field}
         />
       </View>
     </View>
