@@ -21,7 +21,6 @@ export type Lane = Schemas['Lane'];
 export type LaneDirection = Schemas['LaneDirection'];
 export type Maneuver = Schemas['Maneuver'];
 export type Message = Schemas['Message'];
-export type PositionSample = Schemas['PositionSample'];
 export type Problem = Schemas['Problem'];
 export type Route = Schemas['Route'];
 export type Session = Schemas['Session'];

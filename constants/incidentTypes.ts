@@ -6,5 +6,3 @@ export const INCIDENT_TYPES = {
   road_hazard: { label: 'Road hazard', icon: 'road-variant' },
   other: { label: 'Other', icon: 'dots-horizontal' },
 } as const;
-
-export type IncidentType = keyof typeof INCIDENT_TYPES;

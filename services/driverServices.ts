@@ -28,7 +28,7 @@ import { createTripService } from './trip/trip';
 import { createTripGuidance } from './trip/tripGuidance';
 
 /** The services that outlive a sign-in. */
-export interface DeviceServices {
+interface DeviceServices {
   send: SendRequest;
   database: Database;
   session: SessionService;

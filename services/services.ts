@@ -15,7 +15,7 @@ const START_RETRY_DELAY_MS = 2_000;
 /** Android ends a background task that is still pending after about 15 s. */
 const BACKGROUND_UPLOAD_TIMEOUT_MS = 12_000;
 
-export interface ServicesState {
+interface ServicesState {
   /** `failed`: the database or the token storage cannot be read; start-up is being retried. */
   status: 'starting' | 'ready' | 'failed';
   /** The signed-in driver's services, once their state has been restored. */

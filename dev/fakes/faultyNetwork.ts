@@ -3,7 +3,7 @@ import { WebSocket as NodeWebSocket } from 'ws';
 
 import type { Transport } from './fakeDevice';
 
-export type HttpFault =
+type HttpFault =
   | 'none'
   /** The request never reaches the server. */
   | 'drop_request'

@@ -11,7 +11,7 @@ import { toInstant } from '@/utils/instant';
 
 import { addToTotals, readCountTotals, ZERO_TOTALS, type CountTotals } from './countTotals';
 
-export interface CountsState extends CountTotals {
+interface CountsState extends CountTotals {
   /** The last tap, while it can be undone. */
   undoableCount: CountEventRecord | null;
 }

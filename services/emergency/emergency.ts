@@ -35,7 +35,7 @@ export interface EmergencyAlert extends StoredAlert {
   isUnsent: boolean;
 }
 
-export interface EmergencyState {
+interface EmergencyState {
   alert: EmergencyAlert | null;
   /** The driver has gone back to their screen, which shows the alert as a red bar. */
   isMinimized: boolean;

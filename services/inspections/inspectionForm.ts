@@ -6,7 +6,7 @@ import type { InspectionAnswer, InspectionDraft, Photo } from '@/database/docume
 export const MAX_NOTE_LENGTH = 500;
 const MAX_ODOMETER = 9_999_999;
 
-export const UNANSWERED: InspectionAnswer = { result: null, note: '', photos: [] };
+const UNANSWERED: InspectionAnswer = { result: null, note: '', photos: [] };
 
 /** Reads a whole number typed with or without thousands separators. */
 export function parseWholeNumber(text: string): number | null {

@@ -21,9 +21,9 @@ import {
 
 export type InspectionKind = InspectionRecord['kind'];
 export type TripBlocker = 'vehicle_locked' | 'inspection_required';
-export type SubmitInspectionResult = 'passed' | 'out_of_service' | 'incomplete' | 'not_saved';
+type SubmitInspectionResult = 'passed' | 'out_of_service' | 'incomplete' | 'not_saved';
 
-export interface InspectionsState {
+interface InspectionsState {
   /** The shift's latest inspection of each kind. */
   pre: InspectionRecord | null;
   post: InspectionRecord | null;

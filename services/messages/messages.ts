@@ -13,7 +13,7 @@ export const MAX_MESSAGE_LENGTH = 500;
 
 export type ThreadMessage = typeof messages.$inferSelect;
 
-export interface MessagesState {
+interface MessagesState {
   /** The shift's thread, in the order in which this device learned of each message. */
   thread: ThreadMessage[];
   unreadCount: number;

@@ -5,7 +5,7 @@ import type { OutboxEntry } from '@/services/sync/outbox';
 
 import type { PhotoOrigin, PickedPhoto } from './photoSource';
 
-export type AddPhotosResult =
+type AddPhotosResult =
   { status: 'added'; photos: Photo[] } | { status: 'camera_denied' | 'failed' };
 
 /** A photo uploads by itself, but counts as part of the report or inspection `itemId`. */

@@ -8,7 +8,7 @@ import { coalesceCalls } from '@/utils/async';
 
 import { createTripCache, summarizeTrip, type TripSummary } from './tripCache';
 
-export interface ScheduleState {
+interface ScheduleState {
   /** The trips of the shift's block, in order of departure. */
   trips: TripSummary[];
   /** Cached `trips` are shown in every status. */

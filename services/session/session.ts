@@ -9,7 +9,7 @@ import type { TokenStorage } from './tokenStorage';
 
 export type SignOutReason = 'account_disabled' | 'session_expired';
 
-export type SessionState =
+type SessionState =
   | { status: 'signed_out'; reason: SignOutReason | null }
   | { status: 'must_set_password' | 'signed_in'; session: Session };
 

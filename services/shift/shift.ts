@@ -12,10 +12,9 @@ import { toInstant } from '@/utils/instant';
 
 import { reviseShift, toShiftEntry, type Shift, type ShiftChanges } from './shiftRecord';
 
-export type StartShiftResult =
-  'started' | 'not_saved' | Exclude<LocationAccess, 'always' | 'foreground'>;
+type StartShiftResult = 'started' | 'not_saved' | Exclude<LocationAccess, 'always' | 'foreground'>;
 
-export type EndShiftResult = 'ended' | 'inspection_required' | 'not_saved';
+type EndShiftResult = 'ended' | 'inspection_required' | 'not_saved';
 
 export type ShiftService = ReturnType<typeof createShiftService>;
 

@@ -11,7 +11,7 @@ export interface OutboxEntry {
   record: OutboxRecord;
 }
 
-export interface OutboxRow {
+interface OutboxRow {
   sequence: number;
   record: OutboxRecord;
 }

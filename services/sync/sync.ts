@@ -14,7 +14,7 @@ import { uploadRecords } from './uploadRecords';
 const POSITION_PAUSE_MS = 10_000;
 const POLL_INTERVAL_MS = 60_000;
 
-export interface SyncStatus extends QueueSummary {
+interface SyncStatus extends QueueSummary {
   isOnline: boolean;
   /** When the next attempt is due after a failure. */
   retryAtMs: number | null;

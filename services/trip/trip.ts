@@ -31,7 +31,7 @@ export interface StopTap {
   previousState: TrackerState;
 }
 
-export interface TripState {
+interface TripState {
   run: ActiveRun | null;
   /** Null without a run, and in a free run. */
   tracker: TrackerState | null;
@@ -40,7 +40,7 @@ export interface TripState {
   undoableTap: StopTap | null;
 }
 
-export type StartTripResult =
+type StartTripResult =
   'started' | TripBlocker | 'another_trip_running' | 'trip_unavailable' | 'not_saved';
 
 interface TripCollaborators {
