@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { DEVICE_MODELS } from '@/dev/preview/device/deviceModels';
+
 import { expect, test as baseTest } from './support/fixtures';
 
 const LOOP_STOP_COUNT = 13;
@@ -280,6 +282,21 @@ test('dragging the stop list down by its handle closes it', async ({ page, drive
   await dragToHeight(page, getButton(page, 'Stop list'), 620);
 
   await expect(page.getByTestId('stop-list')).toBeHidden();
+});
+
+test('in landscape, the stop list keeps the current stop in view', async ({
+  page,
+  driver,
+  device,
+}) => {
+  await driver.goToTripRun();
+  await device.driveToStop(5);
+
+  await page.setViewportSize(DEVICE_MODELS.landscape);
+  await expect(page.getByTestId('stop-list').getByTestId('stop-6')).toBeInViewport({ ratio: 0.95 });
+
+  await device.driveToStop(8);
+  await expect(getStopRow(page, 9)).toBeInViewport({ ratio: 0.95 });
 });
 
 test('Board stays in place under an undo bar, the offline banner and the stop list', async ({

@@ -82,9 +82,7 @@ export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: Re
             <RunTotals />
           </View>
         )}
-        <UndoBars
-          bottom={isListExpanded && run.trip ? SPACING.sm : panelHeight + MAP_LOGO_HEIGHT}
-        />
+        <UndoBars bottom={isListExpanded && run.trip ? 0 : panelHeight + MAP_LOGO_HEIGHT} />
       </View>
       {controls}
     </View>

@@ -23,6 +23,7 @@ import { VehicleMarker } from './VehicleMarker';
 /** Ground geometry is rebuilt when the zoom changes by this much. */
 const ZOOM_STEP = 0.25;
 const INITIAL_ZOOM = 16;
+const SPEED_INDICATOR_CLEARANCE = 64;
 
 interface MapSceneProps {
   MapCanvas: ComponentType<MapCanvasProps>;
@@ -74,7 +75,10 @@ function useCamera(subject: MapSubject, viewport: MapViewport, mode: CameraMode)
   const followCamera = useMemo(() => {
     if (!pose) return null;
     // The route is usually behind a lost bus, where the pitched camera would not show it.
-    if (unguidedStop) return createOverviewCamera([pose.point, toLatLon(unguidedStop)], viewport);
+    if (unguidedStop) {
+      const insets = { ...viewport.insets, left: viewport.insets.left + SPEED_INDICATOR_CLEARANCE };
+      return createOverviewCamera([pose.point, toLatLon(unguidedStop)], { ...viewport, insets });
+    }
     return createFollowCamera({ pose, speedMps, distanceToTurnM }, viewport);
   }, [pose, speedMps, distanceToTurnM, unguidedStop, viewport]);
   const overviewCamera = useMemo(() => {
