@@ -122,18 +122,11 @@ export async function renderTripRun(platformOverrides: Partial<Platform> = {}) {
   const device = await createFakeDevice(TRANSPORT);
   const { services, driverServices } = await startTrip(device);
   const canvasRenders: MapCanvasProps[] = [];
-  const wakeLock = { isHeld: false };
   let distanceAlongM = 0;
 
   const platform = {
     MapCanvas: (props) => (canvasRenders.push(props), null),
     haptics: { playTick() {}, playSuccess() {}, playWarning() {} },
-    screenWakeLock: {
-      acquire() {
-        wakeLock.isHeld = true;
-        return () => void (wakeLock.isHeld = false);
-      },
-    },
     ...platformOverrides,
   } as Platform;
 
@@ -173,7 +166,6 @@ export async function renderTripRun(platformOverrides: Partial<Platform> = {}) {
 
   return {
     canvasRenders,
-    wakeLock,
     getCanvasProps: () => canvasRenders.at(-1)!,
     deliverFix: (fields: Partial<Fix>) => act(() => deliverFix(fields)),
     stopApp: device.killApp,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { RootScreenProps } from '@/app/routes';
-import { useDriverServices, usePlatform } from '@/context/services';
+import { useDriverServices } from '@/context/services';
 import { useAppTheme } from '@/context/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
@@ -18,15 +18,12 @@ import { TripControls, type TripSheet } from './TripControls';
 /** Each part subscribes to the state that it shows, so a tap or a fix renders only that part. */
 export function TripRunScreen({ navigation }: RootScreenProps<'TripRun'>) {
   const { colors } = useAppTheme();
-  const { screenWakeLock } = usePlatform();
   const { isLandscape } = useWindowLayout();
   const isFocused = useIsFocused();
   const run = useStore(useDriverServices().trip.store, (state) => state.run);
   const [openSheet, setOpenSheet] = useState<TripSheet | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const Layout = isLandscape ? LandscapeLayout : PortraitLayout;
-
-  useEffect(() => screenWakeLock.acquire(), [screenWakeLock]);
 
   useEffect(() => {
     if (!run) navigation.popTo('Tabs');

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StatusChip } from '@/components/StatusChip';
 import { FLOATING_SHADOW, RADII, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { useGpsSignal, useGuidance } from '../useTripRun';
 
@@ -20,8 +21,10 @@ export function TripNotices() {
     ...(isRerouted ? [NOTICES.reroute] : []),
   ];
 
+  useAnnouncement(notices.map((notice) => notice.label).join('. '));
+
   return (
-    <View aria-live="polite" style={styles.column}>
+    <View style={styles.column}>
       {notices.map((notice) => (
         <View key={notice.label} style={styles.notice}>
           <StatusChip {...notice} />
