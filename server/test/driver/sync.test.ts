@@ -175,3 +175,14 @@ test('a shift that dispatch closed still accepts all queued work', async () => {
   expect(statuses).toEqual(Array(8).fill('accepted'));
   expect(await scenario.getAsDispatcher(`/dispatch/shifts/${shift.id}/positions`)).toHaveLength(1);
 });
+
+test('concurrent batches that lock rows in opposite orders are all accepted', async () => {
+  const { sync, shift } = await createScenario(server);
+  await sync([{ type: 'shift', data: shift }]);
+  const tripRuns = Array.from({ length: 20 }, () => buildTripRun(shift.id));
+
+  const responses = await Promise.all([sync(tripRuns), sync([...tripRuns].reverse())]);
+
+  const statuses = responses.flatMap(({ results }) => results.map(({ status }) => status));
+  expect(statuses).toEqual(Array(40).fill('accepted'));
+});
