@@ -1,6 +1,6 @@
 import { startGuidedTrip, TOWN_TRIP } from '@/dev/replay/guidanceScenario';
 
-import { formatSpokenDistance } from './phrases';
+import { formatNextStopPhrase, formatSpokenDistance, removeUnspokenSymbols } from './phrases';
 
 it('says each cue and each next stop of a trip once', () => {
   const { bus, sendFixes, listPhrases } = startGuidedTrip(TOWN_TRIP);
@@ -145,4 +145,11 @@ it.each([
   [1500, 'imperial', '1 mile'],
 ] as const)('says %i m in %s units as "%s"', (distanceM, units, expected) => {
   expect(formatSpokenDistance(distanceM, units)).toBe(expected);
+});
+
+it.each([
+  ['Spectrum *ON REQUEST*', 'Next stop: Spectrum ON REQUEST.'],
+  ['Village Quarter Apts.', 'Next stop: Village Quarter Apts.'],
+])('says the stop name %j without its markup', (stopName, expected) => {
+  expect(removeUnspokenSymbols(formatNextStopPhrase(stopName, false))).toBe(expected);
 });

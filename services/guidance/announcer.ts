@@ -3,7 +3,7 @@ import type { Fix } from '@/services/tracking';
 import type { Units } from '@/utils/units';
 
 import type { CourseProgress } from './course';
-import { formatAdvancePhrase, formatManeuverPhrase } from './phrases';
+import { formatAdvancePhrase, formatManeuverPhrase, removeUnspokenSymbols } from './phrases';
 import type { Speech } from './speech';
 
 export interface VoiceDependencies {
@@ -54,8 +54,9 @@ export function createAnnouncer({ speech, getUnits, isVoiceEnabled }: VoiceDepen
     const beginMs = mode === 'enqueue' && isSpeaking(nowMs) ? utterance.endMs : nowMs;
     utterance = { startMs: nowMs, endMs: beginMs + estimateDurationMs(text), isManeuver };
     if (!isVoiceEnabled()) return;
-    if (mode === 'interrupt') speech.interruptWith(text);
-    else speech.enqueueText(text);
+    const spokenText = removeUnspokenSymbols(text);
+    if (mode === 'interrupt') speech.interruptWith(spokenText);
+    else speech.enqueueText(spokenText);
   }
 
   /** Says the most urgent cue that is due for the upcoming step, unless it has been said. */

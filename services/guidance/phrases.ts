@@ -50,3 +50,8 @@ export function formatNextStopPhrase(stopName: string, isLastStop: boolean): str
 export function formatReroutePhrase(stopName: string): string {
   return `Rerouting to ${stopName}.`;
 }
+
+/** Stop names carry marks such as "*ON REQUEST*", which a speech engine reads out by name. */
+export function removeUnspokenSymbols(phrase: string): string {
+  return phrase.replace(/[*_~|]/g, '').replace(/\.{2,}/g, '.');
+}
