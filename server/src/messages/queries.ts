@@ -6,6 +6,7 @@ import { ProblemError, requireFound } from '../http/problem.js';
 import { publishToDispatchers, publishToDriver } from '../realtime/notifications.js';
 import { shiftContextColumns, shiftContexts } from '../shifts/context.js';
 import { getShift, requireOwnShift } from '../shifts/queries.js';
+import { lockDriverRecords } from '../sync/driverLock.js';
 import { assertSameParent, RecordError } from '../sync/recordError.js';
 import type {
   DispatchMessage,
@@ -96,7 +97,7 @@ async function markMessageRead(
 
 /** The lock lasts until commit, so a reader never sees a cursor before a lower one is visible. */
 async function reserveCursor(transaction: Transaction, driverId: string): Promise<number> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${driverId}, 0))`);
+  await lockDriverRecords(transaction, driverId);
   return (await getHighestCursor(transaction, eq(messages.driverId, driverId))) + 1;
 }
 

@@ -4,6 +4,7 @@ import { defineRoute } from '../http/route.js';
 import { getShiftMessageCursor } from '../messages/queries.js';
 import { findShiftRow } from '../shifts/queries.js';
 import { listOutOfServiceVehicleIds } from '../vehicles/queries.js';
+import { lockDriverRecords } from './driverLock.js';
 import { applyRecord } from './records.js';
 import type { SyncResult } from './results.js';
 import {
@@ -30,8 +31,12 @@ export const syncRoutes = [
     async handle({ withTransaction, caller, body: { records, shiftId } }) {
       const results: SyncResult[] = [];
       for (let start = 0; start < records.length; start += RECORDS_PER_TRANSACTION) {
+        const batch = records.slice(start, start + RECORDS_PER_TRANSACTION);
         await withTransaction(async (transaction) => {
-          for (const record of records.slice(start, start + RECORDS_PER_TRANSACTION)) {
+          // A retry can overlap its original and lock the same rows in another order. A single
+          // record, as an alert is sent, cannot deadlock that way and does not wait.
+          if (batch.length > 1) await lockDriverRecords(transaction, caller.userId);
+          for (const record of batch) {
             results.push(await applyRecord(transaction, caller.userId, record));
           }
         });
