@@ -151,6 +151,15 @@ test('an open sheet does not cover the thread that a toast opens', async () => {
   expect(screen.queryByText('Each tap adds one fare.')).toBeNull();
 });
 
+test('the message field grows when the return key starts a new line', async () => {
+  await renderRunningTrip();
+  await pressButton('Messages');
+
+  fireEvent.changeText(screen.getByLabelText('Message dispatch'), 'Detour\nElm');
+
+  expect(screen.getByLabelText('Message dispatch')).toHaveProp('numberOfLines', 2);
+});
+
 describe('on the incident form', () => {
   test('a double tap on Delete goes back one screen only', async () => {
     await renderRunningTrip();

@@ -20,6 +20,13 @@ const LINE_LENGTH = 22;
 const MAX_LINE_COUNT = 4;
 const DOUBLE_TAP_MS = 800;
 
+function estimateLineCount(text: string): number {
+  const lineCount = text
+    .split('\n')
+    .reduce((sum, paragraph) => sum + 1 + Math.floor(paragraph.length / LINE_LENGTH), 0);
+  return Math.min(MAX_LINE_COUNT, lineCount);
+}
+
 export function MessageComposer() {
   const { messages } = useDriverServices();
   const { colors, textScale } = useAppTheme();
@@ -68,7 +75,7 @@ export function MessageComposer() {
             label="Message dispatch"
             isLabelInline
             multiline
-            numberOfLines={Math.min(MAX_LINE_COUNT, 1 + Math.floor(draftText.length / LINE_LENGTH))}
+            numberOfLines={estimateLineCount(draftText)}
             value={draftText}
             onChangeText={messages.setDraftText}
             maxLength={MAX_MESSAGE_LENGTH}
