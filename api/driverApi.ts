@@ -32,10 +32,11 @@ export function createDriverApi(send: SendRequest) {
     getChecklists: () => send<ChecklistItem[]>({ url: '/checklists' }),
     getAssignments: () => send<Assignment[]>({ url: '/assignments' }),
     getBlocks: () => send<Block[]>({ url: '/blocks' }),
+    /** Only the first trip of each pattern carries its shape. */
     getTrips: (block: Block) =>
       send<Trip[]>({
         url: '/trips',
-        params: { block: block.id, date: block.serviceDate },
+        params: { block: block.id, date: block.serviceDate, shapes: 'first' },
         timeout: LARGE_TRANSFER_TIMEOUT_MS,
       }),
     getGuidance: (tripId: string) =>

@@ -56,6 +56,18 @@ describe('a trip run', () => {
     expect(runs).toEqual([{ status }]);
   });
 
+  test('has its shape although an earlier trip of the block carried it', async () => {
+    const terminal = await startTrip();
+    const { trip, schedule } = terminal.getServices();
+    const firstShape = getTripState(terminal).run.trip.shape;
+    await trip.endTrip();
+
+    await trip.startTrip(schedule.store.getState().trips[5].id);
+
+    expect(firstShape.length).toBeGreaterThan(1);
+    expect(getTripState(terminal).run.trip.shape).toEqual(firstShape);
+  });
+
   test('resumes after a restart with its stops and counts', async () => {
     const terminal = await startTrip();
     await driveToStop(terminal, 3);

@@ -64,7 +64,8 @@ export function createTripCache(database: Database, driverId: string) {
     },
 
     replaceTrips(block: Block, trips: Trip[]): Promise<boolean> {
-      const shapes = new Map(trips.map((trip) => [trip.patternId, trip.shape]));
+      // Reversed, so that the map keeps each pattern's first trip, which is the one with a shape.
+      const shapes = new Map([...trips].reverse().map((trip) => [trip.patternId, trip.shape]));
       return database.write(async (queries) => {
         await queries.delete(cachedTrips).where(matchBlock(block));
         for (const { shape, ...trip } of trips) {

@@ -4,7 +4,7 @@ import { dateSchema } from '../http/schemas.js';
 import { listAssignments, listBlocks } from './blockQueries.js';
 import type { ServicePeriod } from './calendarQueries.js';
 import { assignmentSchema, blockSchema, tripSchema } from './schemas.js';
-import { listTrips } from './tripQueries.js';
+import { listTrips, omitRepeatedShapes } from './tripQueries.js';
 
 const periodQuerySchema = z.object({
   date: dateSchema
@@ -34,10 +34,20 @@ export const scheduleRoutes = [
     operationId: 'listTrips',
     summary: "A block's trips, by start time",
     access: 'user',
-    query: periodQuerySchema.extend({ block: z.string().min(1) }),
+    query: periodQuerySchema.extend({
+      block: z.string().min(1),
+      shapes: z
+        .enum(['all', 'first'])
+        .default('all')
+        .describe('With `first`, only the first trip of each patternId carries its shape'),
+    }),
     response: z.array(tripSchema),
-    handle: ({ query, withTransaction }) =>
-      withTransaction((transaction) => listTrips(transaction, query.block, toServicePeriod(query))),
+    async handle({ query, withTransaction }) {
+      const trips = await withTransaction((transaction) =>
+        listTrips(transaction, query.block, toServicePeriod(query)),
+      );
+      return query.shapes === 'first' ? omitRepeatedShapes(trips) : trips;
+    },
   }),
   defineRoute({
     method: 'get',

@@ -62,6 +62,16 @@ export async function listTrips(
     });
 }
 
+/** A block's trips share a few shapes, which otherwise make up most of the response. */
+export function omitRepeatedShapes(trips: Trip[]): Trip[] {
+  const patternIds = new Set<string>();
+  return trips.map((trip) => {
+    if (patternIds.has(trip.patternId)) return { ...trip, shape: [] };
+    patternIds.add(trip.patternId);
+    return trip;
+  });
+}
+
 /** Returns null for a malformed ID, or a trip that is not in the current schedule. */
 export async function findTripPattern(
   transaction: Transaction,

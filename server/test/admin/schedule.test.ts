@@ -22,6 +22,22 @@ async function createScheduledAgency(overrides?: GtfsFiles) {
   return admin;
 }
 
+test('GET /trips?shapes=first sends a shared shape once', async () => {
+  const admin = await createScheduledAgency({
+    'shapes.txt': [
+      'shape_id,shape_pt_lat,shape_pt_lon,shape_pt_sequence',
+      'S,34,-118,1',
+      'S,34.02,-118,2',
+    ],
+    'trips.txt': ['route_id,service_id,trip_id,block_id,shape_id', 'R4,daily,T1,12A,S'],
+    'frequencies.txt': ['trip_id,start_time,end_time,headway_secs', 'T1,08:00:00,09:00:00,1800'],
+  });
+
+  const trips = await admin.get<Trip[]>(`${TRIPS_URL}&shapes=first`);
+
+  expect(trips.map(({ shape }) => shape.length)).toEqual([2, 0]);
+});
+
 test('GET /trips returns each trip with its route, stops and instants', async () => {
   const admin = await createScheduledAgency();
 
