@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { DEVICE_MODELS } from '@/dev/preview/device/deviceModels';
 
+import { getButton } from './support/controls';
 import { expect, test as baseTest } from './support/fixtures';
 
 const LOOP_STOP_COUNT = 13;
@@ -39,8 +40,6 @@ const test = baseTest.extend<{
   },
 });
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const getStopRow = (page: Page, stopNumber: number) => page.getByTestId(`stop-${stopNumber}`);
 const getOnBoard = (page: Page) => page.getByRole('status', { name: /on board$/ });
 const getBanner = (page: Page) => page.getByTestId('turn-banner');

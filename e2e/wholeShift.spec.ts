@@ -1,4 +1,4 @@
-import { requireData } from '@/dev/dispatch/apiClient';
+import { requireData } from '@/dev/dispatch/typedClient';
 
 import { fillReport, getButton, openTab, sendMessage, swipeToEndShift } from './support/controls';
 import { expect, test } from './support/fixtures';

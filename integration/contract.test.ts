@@ -14,7 +14,7 @@ import type {
   Trip,
   Vehicle,
 } from '@/api/types';
-import { logIn } from '@/dev/dispatch/apiClient';
+import { logIn } from '@/dev/dispatch/typedClient';
 import { ASSIGNED_DRIVER } from '@/dev/stack/logins';
 import { seedDemoLogins } from '@/dev/stack/seedDemoLogins';
 import { startStandInServer } from '@/dev/standInServer/startStandInServer';

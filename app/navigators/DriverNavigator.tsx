@@ -13,7 +13,7 @@ import { StartShiftScreen } from '@/app/screens/shift/StartShiftScreen';
 import { TripRunScreen } from '@/app/screens/trip/TripRunScreen';
 import { MessagesScreen } from '@/app/tabs/messages/MessagesScreen';
 import { SettingsScreen } from '@/app/tabs/settings/SettingsScreen';
-import { ToastHost } from '@/components/ToastHost';
+import { ToastLayer } from '@/components/ToastLayer';
 import { useDriverServices } from '@/context/services';
 import type { Shift } from '@/services/shift/shiftRecord';
 
@@ -72,7 +72,7 @@ export function DriverNavigator() {
           <Stack.Screen name="OffShiftSettings" component={SettingsScreen} />
         </RootStack>
       )}
-      <ToastHost />
+      <ToastLayer />
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import type { RootStackParamList } from '@/app/routes';
-import { presentToast } from '@/components/ToastHost';
+import { presentToast } from '@/components/ToastLayer';
 import { useDriverServices } from '@/context/services';
 import type { Notice } from '@/services/notices';
 

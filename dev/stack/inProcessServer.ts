@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { WebSocket } from 'ws';
 
 import type { components } from '@/api/schema.generated';
-import { createApiClient } from '@/dev/dispatch/apiClient';
+import { createTypedClient } from '@/dev/dispatch/typedClient';
 import { DISPATCHER } from '@/dev/stack/logins';
 import { queryDatabase } from '@/dev/stack/postgres';
 import type { DemoStack } from '@/dev/stack/temporaryStack';
@@ -30,7 +30,7 @@ export async function startInProcessServer(stack: DemoStack) {
   let server = await startOnPort(0);
   const { port } = server;
   // Dispatch uses the stack's own process, so every event that it receives crosses processes.
-  const dispatch = createApiClient(stack.serverUrl, DISPATCHER);
+  const dispatch = createTypedClient(stack.serverUrl, DISPATCHER);
 
   const queryRows = <Row extends object>(sql: string, params: unknown[] = []) =>
     queryDatabase<Row>(stack.databaseUrl, sql, params);

@@ -1,4 +1,9 @@
-import { createAnonymousClient, logIn, requireData, type Credentials } from '../dispatch/apiClient';
+import {
+  createAnonymousClient,
+  logIn,
+  requireData,
+  type Credentials,
+} from '../dispatch/typedClient';
 import { DEMO_PASSWORD } from './logins';
 import { queryDatabase } from './postgres';
 import { runAdminCommand, type ServerStorage } from './serverCommands';

@@ -1,10 +1,10 @@
-import { createApiClient, requireData, type ApiClient } from '../dispatch/apiClient';
+import { createTypedClient, requireData, type TypedClient } from '../dispatch/typedClient';
 import type { PreviewConfig } from '../preview/previewConfig';
 import { ASSIGNED_DRIVER, DISPATCHER, NEW_DRIVER, UNASSIGNED_DRIVER } from './logins';
 import { issueTemporaryPassword, seedUser, type Stack } from './seedAgency';
 
 /** Assigns the block with the given ID or, by default, the first one that has trips left today. */
-export async function assignBlock(dispatcher: ApiClient, driverId: string, blockId?: string) {
+export async function assignBlock(dispatcher: TypedClient, driverId: string, blockId?: string) {
   const blocks = await requireData(dispatcher.GET('/blocks'));
   const candidates = blocks.filter(({ id }) => id === (blockId ?? id));
   const block = candidates.find(({ endsAt }) => Date.parse(endsAt) > Date.now()) ?? candidates[0];
@@ -26,7 +26,7 @@ export async function seedDemoLogins(
     seedUser(stack, { ...UNASSIGNED_DRIVER, agencyCode, role: 'driver' }),
     seedUser(stack, { ...DISPATCHER, agencyCode, role: 'dispatcher' }),
   ]);
-  const block = await assignBlock(createApiClient(stack.serverUrl, DISPATCHER), user.id, blockId);
+  const block = await assignBlock(createTypedClient(stack.serverUrl, DISPATCHER), user.id, blockId);
   return {
     agency,
     dispatcherLogin: DISPATCHER,

@@ -3,7 +3,7 @@ import { STATUS_CODES } from 'node:http';
 
 import type { Assignment, Problem, Session, SyncResponse } from '@/api/types';
 
-import type { Schemas } from '../dispatch/apiClient';
+import type { Schemas } from '../dispatch/typedClient';
 import { DEMO_PASSWORD } from '../stack/logins';
 import { AGENCY, CHECKLIST, createTimetable, DRIVER, FIXED_ROUTE, VEHICLE } from './fixedData';
 import type { StandInState } from './standInState';

@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
 import {
-  createApiClient,
+  createTypedClient,
   requireData,
   toIdParams,
   type DispatcherEvent,
-} from '@/dev/dispatch/apiClient';
+} from '@/dev/dispatch/typedClient';
 import { DISPATCHER } from '@/dev/stack/logins';
 import { assignBlock } from '@/dev/stack/seedDemoLogins';
 
@@ -15,7 +15,7 @@ export type Dispatcher = Awaited<ReturnType<typeof connectDispatcher>>;
 
 /** The agency's dispatcher, on the real API and socket. The shortcuts act on one driver. */
 export async function connectDispatcher(serverUrl: string, driverId: string) {
-  const api = createApiClient(serverUrl, DISPATCHER);
+  const api = createTypedClient(serverUrl, DISPATCHER);
   const events: DispatcherEvent[] = [];
   const socket = new WebSocket(await api.getSocketUrl());
   socket.on('message', (frame) => events.push(JSON.parse(String(frame))));

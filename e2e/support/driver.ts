@@ -1,11 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Block } from '@/api/types';
-import { requireData } from '@/dev/dispatch/apiClient';
+import { requireData } from '@/dev/dispatch/typedClient';
 import { DEMO_BLOCK_ID, DEMO_PASSWORD } from '@/dev/stack/logins';
 import { setDemoPassword, type Stack } from '@/dev/stack/seedAgency';
 
 import type { TestAccount } from './accounts';
+import { getButton, getField } from './controls';
 import type { Device } from './device';
 import type { Dispatcher } from './dispatcher';
 
@@ -36,13 +37,11 @@ export type Driver = ReturnType<typeof createDriver>;
 /** The steps of a driver's day, taken through the screens. */
 export function createDriver({ page, device, account, dispatcher, stack }: DriverContext) {
   let hasSetPassword = false;
-  const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  const getField = (name: string) => page.getByRole('textbox', { name, exact: true });
 
   async function submitCredentials(password: string, employeeId = account.employeeId) {
-    await getField('Employee ID').fill(employeeId);
-    await getField('Password').fill(password);
-    await getButton('Sign in').click();
+    await getField(page, 'Employee ID').fill(employeeId);
+    await getField(page, 'Password').fill(password);
+    await getButton(page, 'Sign in').click();
   }
 
   /** From Sign in, with the password already set, to wherever the driver left off. */
@@ -52,42 +51,42 @@ export function createDriver({ page, device, account, dispatcher, stack }: Drive
       hasSetPassword = true;
     }
     await submitCredentials(DEMO_PASSWORD);
-    await expect(getField('Employee ID')).toBeHidden();
+    await expect(getField(page, 'Employee ID')).toBeHidden();
   }
 
   async function chooseVehicle(fleetNumber = account.fleetNumber) {
-    await getField('Fleet number').fill(fleetNumber);
+    await getField(page, 'Fleet number').fill(fleetNumber);
     await page.getByRole('radio', { name: fleetNumber }).click();
   }
 
   /** From Start shift to the pre-trip inspection. */
   async function startShift(fleetNumber?: string) {
     await chooseVehicle(fleetNumber);
-    await getButton('Start shift').click();
-    await expect(getField('Odometer')).toBeVisible();
+    await getButton(page, 'Start shift').click();
+    await expect(getField(page, 'Odometer')).toBeVisible();
   }
 
   /** Fills in the open inspection form, pre-trip or post-trip, without submitting it. */
   async function answerInspection({ odometer = '48210', failedItem }: InspectionOptions = {}) {
-    await getField('Odometer').fill(odometer);
+    await getField(page, 'Odometer').fill(odometer);
     await page.getByRole('textbox', { name: /^(Charge|Fuel)$/ }).fill('86');
     for (const label of await getChecklistLabels()) {
       const options = page.getByRole('radiogroup', { name: label, exact: true });
       await options.getByRole('radio', { name: label === failedItem ? 'Fail' : 'Pass' }).click();
-      if (label === failedItem) await getField('What is wrong?').fill(DEFECT_NOTE);
+      if (label === failedItem) await getField(page, 'What is wrong?').fill(DEFECT_NOTE);
     }
   }
 
   async function submitInspection(options?: InspectionOptions) {
     await answerInspection(options);
-    await getButton('Submit').click();
-    await expect(getField('Odometer')).toBeHidden();
+    await getButton(page, 'Submit').click();
+    await expect(getField(page, 'Odometer')).toBeHidden();
   }
 
   /** From the trip list to Trip run, on the suggested trip, with the bus at its first stop. */
   async function startTrip() {
-    await getButton('Start trip').click();
-    await expect(getButton(/^Board/)).toBeVisible();
+    await getButton(page, 'Start trip').click();
+    await expect(getButton(page, /^Board/)).toBeVisible();
     await device.idleForSeconds(3);
   }
 

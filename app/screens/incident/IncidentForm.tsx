@@ -9,7 +9,7 @@ import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { presentToast } from '@/components/ToastHost';
+import { presentToast } from '@/components/ToastLayer';
 import { TypingLockNotice } from '@/components/TypingLockNotice';
 import { useDriverServices } from '@/context/services';
 import type { IncidentDraft } from '@/database/documents';

@@ -13,7 +13,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { StatusChip } from '@/components/StatusChip';
 import { TextField } from '@/components/TextField';
 import { Tile } from '@/components/Tile';
-import { presentSaveFailure } from '@/components/ToastHost';
+import { presentSaveFailure } from '@/components/ToastLayer';
 import { SPACING } from '@/constants/theme';
 import { useAgency, useDriverServices } from '@/context/services';
 import { useBlocks } from '@/hooks/useLists';

@@ -10,7 +10,7 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { Skeleton } from '@/components/Skeleton';
 import { StatusChip } from '@/components/StatusChip';
 import { SwipeToConfirm } from '@/components/SwipeToConfirm';
-import { presentSaveFailure, presentToast } from '@/components/ToastHost';
+import { presentSaveFailure, presentToast } from '@/components/ToastLayer';
 import { TEXT_SCALES } from '@/constants/theme';
 import { useAgency, useDriverServices, usePlatform } from '@/context/services';
 import { useNowMs } from '@/hooks/useNowMs';

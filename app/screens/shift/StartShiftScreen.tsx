@@ -12,7 +12,7 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Skeleton } from '@/components/Skeleton';
 import { TextField } from '@/components/TextField';
-import { presentSaveFailure } from '@/components/ToastHost';
+import { presentSaveFailure } from '@/components/ToastLayer';
 import { SPACING } from '@/constants/theme';
 import { useDriverServices } from '@/context/services';
 import { useWindowLayout } from '@/hooks/useWindowLayout';

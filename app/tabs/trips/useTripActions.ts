@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps } from 'react';
 
 import type { ConfirmationSheet } from '@/components/ConfirmationSheet';
-import { presentSaveFailure, presentToast } from '@/components/ToastHost';
+import { presentSaveFailure, presentToast } from '@/components/ToastLayer';
 import { useDriverServices } from '@/context/services';
 
 import type { TripListRow } from './tripList';

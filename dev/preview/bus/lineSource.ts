@@ -1,5 +1,5 @@
 import type { Trip } from '@/api/types';
-import { requireData, type ApiClient } from '@/dev/dispatch/apiClient';
+import { requireData, type TypedClient } from '@/dev/dispatch/typedClient';
 import type { Services } from '@/services/services';
 import { createScheduledRun, type ScheduledRun } from '@/services/trip/tripRun';
 import type { LatLon, Path } from '@/utils/geometry';
@@ -13,7 +13,7 @@ function toLine({ id, route, trip }: ScheduledRun): Line {
   return { id, route, stopNames: trip.stopTimes.map((stopTime) => stopTime.name) };
 }
 
-async function fetchAnyLine(client: ApiClient): Promise<Line> {
+async function fetchAnyLine(client: TypedClient): Promise<Line> {
   const [block] = await requireData(client.GET('/blocks'));
   if (!block) throw new Error('No block runs today.');
   const query = { block: block.id, date: block.serviceDate };
@@ -28,7 +28,7 @@ async function fetchAnyLine(client: ApiClient): Promise<Line> {
  * Tells the bus where to drive: along the running trip. Before the first trip and in a free run it
  * takes the line of any of today's trips. `client` bypasses the simulated network.
  */
-export function createLineSource(services: Services, client: ApiClient) {
+export function createLineSource(services: Services, client: TypedClient) {
   const getDriverServices = () => services.store.getState().driverServices;
   const getGuidanceState = () => getDriverServices()?.guidance.store.getState();
   let defaultLine: Line | null = null;

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { registerApp } from '@/app/registerApp';
 import { COLORS } from '@/constants/theme';
-import { createApiClient } from '@/dev/dispatch/apiClient';
+import { createTypedClient } from '@/dev/dispatch/typedClient';
 import { formatTime } from '@/utils/time';
 
 import { createBusControls } from '../bus/busControls';
@@ -79,7 +79,7 @@ export async function startDevice(): Promise<void> {
     { Frame: DeviceFrame },
   );
 
-  const lineSource = createLineSource(services, createApiClient(serverUrl, dispatcherLogin));
+  const lineSource = createLineSource(services, createTypedClient(serverUrl, dispatcherLogin));
   const { deliverFixes } = locationSource;
   const simulator = createBusSimulator({ store, deliverFixes, ...lineSource });
   const busControls = createBusControls({ store, simulator, ...lineSource });

@@ -46,11 +46,11 @@ test('a message over 500 characters is rejected on the socket', async () => {
 
 test('a driver who was offline learns of new messages by sync and fetches only those', async () => {
   const scenario = await createRunningScenario(server);
-  const seen = await sendToDriver(scenario);
+  const receivedMessage = await sendToDriver(scenario);
   const missed = await sendToDriver(scenario);
 
   const { state } = await scenario.sync([]);
-  const messages = await scenario.getAsDriver(`/messages?afterCursor=${seen.cursor}`);
+  const messages = await scenario.getAsDriver(`/messages?afterCursor=${receivedMessage.cursor}`);
 
   expect(state.messageCursor).toBe(missed.cursor);
   expect(messages).toMatchObject([{ id: missed.id, direction: 'from_dispatch', state: 'sent' }]);

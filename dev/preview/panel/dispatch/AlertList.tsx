@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { requireData, toIdParams, type ApiClient } from '@/dev/dispatch/apiClient';
+import { requireData, toIdParams, type TypedClient } from '@/dev/dispatch/typedClient';
 import { formatTimeWithSeconds } from '@/utils/time';
 
 import { ActionButton } from '../parts';
 
-export function AlertList({ api, timezone }: { api: ApiClient; timezone: string }) {
+export function AlertList({ api, timezone }: { api: TypedClient; timezone: string }) {
   const { data: alerts = [] } = useQuery({
     queryKey: ['alert'],
     queryFn: () =>

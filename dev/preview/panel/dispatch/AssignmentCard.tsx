@@ -1,11 +1,11 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { requireData, type ApiClient } from '@/dev/dispatch/apiClient';
+import { requireData, type TypedClient } from '@/dev/dispatch/typedClient';
 import { formatTimeRange } from '@/utils/time';
 
 import { ActionSelect, PanelCard } from '../parts';
 
-export function AssignmentCard({ api, timezone }: { api: ApiClient; timezone: string }) {
+export function AssignmentCard({ api, timezone }: { api: TypedClient; timezone: string }) {
   const { data: drivers = [] } = useQuery({
     queryKey: ['drivers'],
     queryFn: () => requireData(api.GET('/dispatch/drivers')),

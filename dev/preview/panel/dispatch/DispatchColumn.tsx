@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { createApiClient, requireData } from '@/dev/dispatch/apiClient';
+import { createTypedClient, requireData } from '@/dev/dispatch/typedClient';
 
 import type { PreviewConfig } from '../../previewConfig';
 import { PanelCard, Tag } from '../parts';
@@ -18,7 +18,7 @@ const VEHICLES_POLL_INTERVAL_MS = 3000;
 
 /** Plays dispatch through the public dispatch API and socket alone, as an agency's console would. */
 export function DispatchColumn({ config }: { config: PreviewConfig }) {
-  const [api] = useState(() => createApiClient(config.serverUrl, config.dispatcherLogin));
+  const [api] = useState(() => createTypedClient(config.serverUrl, config.dispatcherLogin));
   const isConnected = useDispatchSocket(api);
   const { timezone } = config.agency;
   const { data: vehicles = [] } = useQuery({

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { requireData, toIdParams, type ApiClient } from '@/dev/dispatch/apiClient';
+import { requireData, toIdParams, type TypedClient } from '@/dev/dispatch/typedClient';
 import { formatTime } from '@/utils/time';
 
 import { PanelCard, Tag } from '../parts';
@@ -8,7 +8,7 @@ import { PanelCard, Tag } from '../parts';
 const VISIBLE_INCIDENT_COUNT = 5;
 const PHOTO_RETRY_DELAY_MS = 2000;
 
-export function IncidentsCard({ api, timezone }: { api: ApiClient; timezone: string }) {
+export function IncidentsCard({ api, timezone }: { api: TypedClient; timezone: string }) {
   const { data: incidents = [] } = useQuery({
     queryKey: ['incident'],
     queryFn: () =>
@@ -40,7 +40,7 @@ export function IncidentsCard({ api, timezone }: { api: ApiClient; timezone: str
 }
 
 /** A photo is uploaded apart from its report, so it may not have arrived yet. */
-function IncidentPhoto({ api, photoId }: { api: ApiClient; photoId: string }) {
+function IncidentPhoto({ api, photoId }: { api: TypedClient; photoId: string }) {
   const { data: photoUrl } = useQuery({
     queryKey: ['photo', photoId],
     queryFn: async () =>

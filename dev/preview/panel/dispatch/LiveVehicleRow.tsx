@@ -1,4 +1,9 @@
-import { requireData, toIdParams, type ApiClient, type Schemas } from '@/dev/dispatch/apiClient';
+import {
+  requireData,
+  toIdParams,
+  type TypedClient,
+  type Schemas,
+} from '@/dev/dispatch/typedClient';
 
 import { ActionButton, Tag } from '../parts';
 
@@ -25,7 +30,7 @@ export function LiveVehicleRow({
   api,
   vehicle,
 }: {
-  api: ApiClient;
+  api: TypedClient;
   vehicle: Schemas['LiveVehicle'];
 }) {
   const { shiftId, fleetNumber, driverName, position, trip } = vehicle;

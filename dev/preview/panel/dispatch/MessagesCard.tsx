@@ -1,11 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { requireData, toIdParams, type ApiClient, type Schemas } from '@/dev/dispatch/apiClient';
+import {
+  requireData,
+  toIdParams,
+  type TypedClient,
+  type Schemas,
+} from '@/dev/dispatch/typedClient';
 
 import { ActionButton, MessageForm, PanelCard } from '../parts';
 
 interface MessagesCardProps {
-  api: ApiClient;
+  api: TypedClient;
   vehicle: Schemas['LiveVehicle'] | undefined;
 }
 
@@ -21,7 +26,7 @@ export function MessagesCard({ api, vehicle }: MessagesCardProps) {
   );
 }
 
-function Thread({ api, shiftId, fleetNumber }: { api: ApiClient } & Schemas['LiveVehicle']) {
+function Thread({ api, shiftId, fleetNumber }: { api: TypedClient } & Schemas['LiveVehicle']) {
   const { data: messages = [] } = useQuery({
     queryKey: ['message', shiftId],
     queryFn: () => requireData(api.GET('/dispatch/messages', { params: { query: { shiftId } } })),

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { requireData, toIdParams, type ApiClient } from '@/dev/dispatch/apiClient';
+import { requireData, toIdParams, type TypedClient } from '@/dev/dispatch/typedClient';
 
 import { ActionButton } from '../parts';
 
-export function OutOfServiceList({ api }: { api: ApiClient }) {
+export function OutOfServiceList({ api }: { api: TypedClient }) {
   const { data: vehicles = [] } = useQuery({
     queryKey: ['vehicle_status'],
     queryFn: () => requireData(api.GET('/vehicles')),

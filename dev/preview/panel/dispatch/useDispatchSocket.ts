@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import type { ApiClient, DispatcherEvent } from '@/dev/dispatch/apiClient';
+import type { TypedClient, DispatcherEvent } from '@/dev/dispatch/typedClient';
 
 const RECONNECT_DELAY_MS = 2000;
 const PING_INTERVAL_MS = 20_000;
@@ -10,7 +10,7 @@ const PING_INTERVAL_MS = 20_000;
  * Keeps the dispatcher's socket open and returns whether it is. Each event refetches the queries
  * whose key starts with the event's type.
  */
-export function useDispatchSocket(api: ApiClient): boolean {
+export function useDispatchSocket(api: TypedClient): boolean {
   const queryClient = useQueryClient();
   const [isConnected, setIsConnected] = useState(false);
 

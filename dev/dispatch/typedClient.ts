@@ -42,10 +42,10 @@ export function logIn(serverUrl: string, { employeeId, password, agencyCode }: C
   return requireData(createAnonymousClient(serverUrl).POST('/auth/login', { body }));
 }
 
-export type ApiClient = ReturnType<typeof createApiClient>;
+export type TypedClient = ReturnType<typeof createTypedClient>;
 
 /** A typed client for every route. It signs in on first use and again when its token expires. */
-export function createApiClient(serverUrl: string, credentials: Credentials) {
+export function createTypedClient(serverUrl: string, credentials: Credentials) {
   let accessToken: Promise<string> | null = null;
 
   function getAccessToken(): Promise<string> {

@@ -37,7 +37,7 @@ export function presentSaveFailure(title: string): void {
 const TOAST_CONFIG = { default: ({ props }: { props: ToastContent }) => <ToastCard {...props} /> };
 
 /** Draws toasts under the top bar or the turn banner. Mounted once, by the shell. */
-export function ToastHost() {
+export function ToastLayer() {
   const overlayTop = useOverlayTop();
   const { sidebarWidth } = useScreenChrome();
   const insets = useSafeAreaInsets();
