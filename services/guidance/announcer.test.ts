@@ -31,6 +31,14 @@ it.each([
   expect(Math.abs(1000 - cue!.distanceAlongM - expectedLeadM)).toBeLessThanOrEqual(speedMps + 1);
 });
 
+it('times the turn by speed when the receiver reports every speed as 0', () => {
+  const { bus, sendFixes, utterances } = startGuidedTrip(TOWN_TRIP);
+  const fixes = bus.driveThrough([[0, 1000]], 20);
+  sendFixes(fixes.map((fix) => ({ ...fix, speedMps: 0, bearing: null })));
+  const cue = utterances.find(({ text }) => text === 'Turn right onto Mill Road.');
+  expect(1000 - cue!.distanceAlongM).toBeGreaterThan(75);
+});
+
 it('repeats no cue in stop-and-go traffic', () => {
   const { bus, sendFixes, listPhrases } = startGuidedTrip(TOWN_TRIP);
   for (const northM of [600, 700, 850, 900, 960, 980, 995]) {

@@ -44,6 +44,12 @@ it('asks for a northbound route to the next stop after a turn missed northbound'
   ]);
 });
 
+it('asks for a northbound route when the receiver reports no speed or bearing', () => {
+  const { bus, sendFixes, requests } = startGuidedTrip(TOWN_TRIP);
+  sendFixes(bus.driveThrough([[0, 1150]]).map((fix) => ({ ...fix, speedMps: 0, bearing: null })));
+  expect(requests[0]?.heading).toBeCloseTo(0);
+});
+
 it('guides along the reroute', async () => {
   const { bus, sendFixes, getState, listPhrases } = await missTurnAndReroute();
   sendFixes(bus.driveThrough([[0, 1280]]));

@@ -123,8 +123,8 @@ describe('rebaseTrackerState', () => {
       ]),
     );
     const rebased = rebaseTrackerState(OUT_AND_BACK_ROUTE, longerRoute, state);
-    const later = trackFixes(longerRoute, rebased, bus.standFor(2)).state;
-    expect(later.status).toBe('off_route');
-    expect(later.distanceAlongM).toBeCloseTo(700, -2);
+    const finalState = trackFixes(longerRoute, rebased, bus.standFor(2)).state;
+    expect(finalState.status).toBe('off_route');
+    expect(finalState.distanceAlongM).toBeCloseTo(700, -2);
   });
 });

@@ -3,6 +3,7 @@ import type { LatLon } from '@/utils/geometry';
 import type { FixHistory } from './fixFilter';
 import { createDetachedHypothesis, type Hypotheses } from './matcher';
 import type { PreparedRoute } from './route';
+import type { SpeedGap } from './velocity';
 
 /** A skipped stop has only `departedAtMs`. */
 export interface StopVisit {
@@ -24,6 +25,7 @@ export interface TrackerState extends FixHistory {
   standingPoint: LatLon | null;
   /** Consecutive accepted fixes that were outside the corridor around the shape. */
   outsideFixCount: number;
+  speedGap: SpeedGap | null;
 }
 
 export const UNVISITED: StopVisit = { arrivedAtMs: null, departedAtMs: null };
@@ -40,6 +42,7 @@ export function createTrackerState(route: PreparedRoute): TrackerState {
     hypotheses: [createDetachedHypothesis(0)],
     standingPoint: null,
     outsideFixCount: 0,
+    speedGap: null,
   };
 }
 

@@ -9,23 +9,26 @@ import type { TrackerState } from './state';
 import { detectStopOffShape, detectStopsAlongShape } from './stopDetection';
 import type { FixPair } from './stopProximity';
 import { applyLayoverRule, correctMisdatedVisits, reopenSkippedStops } from './stopReopening';
+import { advanceSpeedGap, assumeVelocity, estimateVelocity, type SpeedGap } from './velocity';
 
 /** Pure. Returns `state` itself for a duplicate, stale or inaccurate fix. */
 export function advanceTracker(
   route: PreparedRoute,
   state: TrackerState,
-  fix: Fix,
+  reportedFix: Fix,
 ): { state: TrackerState; events: TrackerEvent[] } {
-  const verdict = classifyFix(state, fix);
+  const verdict = classifyFix(state, assumeVelocity(state.speedGap, state.lastFix, reportedFix));
   if (verdict.kind === 'ignored') return { state, events: [] };
   if (verdict.kind === 'suspect') {
     return { state: { ...state, suspects: verdict.suspects }, events: [] };
   }
 
   const { previousFix } = verdict;
+  const speedGap = advanceSpeedGap(previousFix ? state.speedGap : null, reportedFix);
+  const fix = estimateVelocity(speedGap, reportedFix);
   const fixes = { previousFix: previousFix ?? fix, fix };
   const progress = route.hasShape ? advanceProgress(route, state, previousFix, fix) : state;
-  const moved = acceptFix(correctMisdatedVisits(state, fix), progress, previousFix, fix);
+  const moved = acceptFix(correctMisdatedVisits(state, fix), progress, speedGap, previousFix, fix);
   const detected = route.hasShape
     ? detectStops(route, state, moved, fixes)
     : advanceShapelessTrip(route, moved, fixes);
@@ -37,6 +40,7 @@ export function advanceTracker(
 function acceptFix(
   state: TrackerState,
   progress: Progress,
+  speedGap: SpeedGap | null,
   previousFix: Fix | null,
   fix: Fix,
 ): TrackerState {
@@ -51,6 +55,7 @@ function acceptFix(
     hypotheses: progress.hypotheses,
     standingPoint: progress.standingPoint,
     outsideFixCount: progress.outsideFixCount,
+    speedGap,
   };
 }
 
