@@ -14,7 +14,7 @@ const nativeModule = NativeModules.RNMBXModule;
 // Both native modules export this event type, but the library's fake lacks it.
 nativeModule.EventTypes.CameraChanged = 'CameraChanged';
 
-const MapboxCanvas = createMapboxCanvas('pk.test');
+let MapboxCanvas: ReturnType<typeof createMapboxCanvas>;
 const PROPS: MapCanvasProps = {
   mapStyle: createMapStyle(MAP_COLORS.day),
   sources: { baseMap: 'file:///map.geojson', stops: { type: 'FeatureCollection', features: [] } },
@@ -45,6 +45,7 @@ async function renderCanvas(props = PROPS) {
 beforeEach(() => {
   jest.clearAllMocks();
   nativeModule.setAccessToken.mockResolvedValue('pk.test');
+  MapboxCanvas = createMapboxCanvas('pk.test');
 });
 
 test('mounts no map until the access token is set', () => {
@@ -60,6 +61,15 @@ test('turns telemetry off', async () => {
   await renderCanvas();
 
   expect(nativeModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+test('turns telemetry off only once for two mounts', async () => {
+  await renderCanvas();
+  screen.unmount();
+
+  await renderCanvas();
+
+  expect(nativeModule.setTelemetryEnabled).toHaveBeenCalledTimes(1);
 });
 
 test('loads a style that has no tile source', async () => {

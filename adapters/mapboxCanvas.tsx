@@ -26,14 +26,15 @@ const LOGO_WIDTH = 90;
 
 /** Returns the phone's map renderer. It mounts no map until the SDK has accepted `accessToken`. */
 export function createMapboxCanvas(accessToken: string): ComponentType<MapCanvasProps> {
+  // Runs once: on Android, each `setTelemetryEnabled` creates a map view that is never destroyed.
+  let configuration: Promise<void> | undefined;
+
   return function MapboxCanvas(props: MapCanvasProps) {
     const [isConfigured, setIsConfigured] = useState(false);
 
     useEffect(() => {
-      void setAccessToken(accessToken).then(() => {
-        setTelemetryEnabled(false);
-        setIsConfigured(true);
-      });
+      configuration ??= setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
+      void configuration.then(() => setIsConfigured(true));
     }, []);
 
     return isConfigured ? <MapboxMap {...props} /> : null;
