@@ -251,6 +251,18 @@ test('undoing a fare stores a second event that cancels it', async ({ page, driv
   await expect(getButton(page, 'Reduced fare, 0')).toBeVisible();
 });
 
+test('a fare can be undone after its sheet is closed', async ({ page, driver, stored }) => {
+  await driver.goToTripRun();
+  await getButton(page, 'Fare').click();
+  await getButton(page, /^Reduced fare/).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await getButton(page, 'Undo').click();
+
+  await expect.poll(stored.getCountEvents).toEqual(['reduced +1', 'reduced -1']);
+});
+
 test('ending a trip early asks first and records it as abandoned', async ({
   page,
   driver,

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StatusBanners } from '@/components/StatusBanners';
-import { FLOATING_SHADOW, RADII, SPACING, TARGET_SIZES } from '@/constants/theme';
+import { FLOATING_SHADOW, RADII, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme';
 import { useReserveTop } from '@/hooks/useReserveTop';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -13,18 +13,22 @@ import { StepPreview } from './banner/StepPreview';
 import { TripNotices } from './banner/TripNotices';
 import { TurnBanner } from './banner/TurnBanner';
 import { RunTotals } from './counts/RunTotals';
-import { MAP_LOGO_HEIGHT, TripMap } from './map/TripMap';
+import { MAP_CONTROLS_WIDTH } from './map/MapControls';
+import { TripMap } from './map/TripMap';
 import { StopList } from './stops/StopList';
 import { TripHeading } from './stops/TripHeading';
-import { UndoBars } from './UndoBars';
 
 const SIDEBAR_WIDTHS = { phone: 350, tablet: 440 };
 const MAX_BANNER_WIDTH = 460;
-/** The column of map buttons, with its margins. */
-const MAP_CONTROLS_WIDTH = TARGET_SIZES.minimum + 2 * SPACING.md;
+
+interface LandscapeLayoutProps {
+  run: ActiveRun;
+  controls: ReactNode;
+  undoBars: ReactNode;
+}
 
 /** The map with a floating turn banner, beside the stop list and the controls. */
-export function LandscapeLayout({ run, controls }: { run: ActiveRun; controls: ReactNode }) {
+export function LandscapeLayout({ run, controls, undoBars }: LandscapeLayoutProps) {
   const { colors } = useAppTheme();
   const { width } = useWindowDimensions();
   const { isTablet, sosFrame, topBarHeight } = useWindowLayout();
@@ -58,8 +62,8 @@ export function LandscapeLayout({ run, controls }: { run: ActiveRun; controls: R
             <StatusBanners />
           </View>
           <TripNotices />
+          {undoBars}
         </View>
-        <UndoBars left={insets.left} bottom={insets.bottom + MAP_LOGO_HEIGHT} />
       </View>
       <View
         style={[

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StatusBanners } from '@/components/StatusBanners';
-import { RADII, SPACING, TARGET_SIZES } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { usePlatform } from '@/context/services';
 import { useAppTheme } from '@/context/theme';
 import { useReserveTop } from '@/hooks/useReserveTop';
@@ -14,11 +14,11 @@ import { StepPreview } from './banner/StepPreview';
 import { TripNotices } from './banner/TripNotices';
 import { TurnBanner } from './banner/TurnBanner';
 import { RunTotals } from './counts/RunTotals';
-import { MAP_LOGO_HEIGHT, TripMap } from './map/TripMap';
+import { MAP_CONTROLS_WIDTH } from './map/MapControls';
+import { TripMap } from './map/TripMap';
 import { PANEL_HANDLE_HEIGHT, StopPanel } from './stops/StopPanel';
 import { SUMMARY_ROW_HEIGHT } from './stops/StopRow';
 import { CURRENT_ROW_HEIGHTS } from './stops/StopSummary';
-import { UndoBars } from './UndoBars';
 
 /** In a shorter window the panel shows only the current stop, and expands over the whole map. */
 const MIN_TALL_WINDOW_HEIGHT = 720;
@@ -26,8 +26,14 @@ const MIN_TALL_WINDOW_HEIGHT = 720;
 const MAP_STRIP_HEIGHT = 68;
 const TOTALS_PANEL_HEIGHT = 88;
 
+interface PortraitLayoutProps {
+  run: ActiveRun;
+  controls: ReactNode;
+  undoBars: ReactNode;
+}
+
 /** The turn banner, the map under its stop panel, and the controls, from top to bottom. */
-export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: ReactNode }) {
+export function PortraitLayout({ run, controls, undoBars }: PortraitLayoutProps) {
   const { colors } = useAppTheme();
   const { width, height } = useWindowDimensions();
   const { sosFrame } = useWindowLayout();
@@ -36,6 +42,7 @@ export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: Re
   const [isListExpanded, setIsListExpanded] = useState(!hasMap);
   const [bannerHeight, setBannerHeight] = useState(0);
   const [mapHeight, setMapHeight] = useState(0);
+  const [cornerHeight, setCornerHeight] = useState(0);
   useReserveTop(bannerHeight);
 
   const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
@@ -59,7 +66,10 @@ export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: Re
         onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
       >
         <TripMap run={run} insetBottom={panelHeight} />
-        <View style={styles.mapCorner}>
+        <View
+          style={styles.mapCorner}
+          onLayout={({ nativeEvent }) => setCornerHeight(nativeEvent.layout.height)}
+        >
           <StepPreview run={run} variant="tab" />
           <View style={styles.notices}>
             <TripNotices />
@@ -82,7 +92,17 @@ export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: Re
             <RunTotals />
           </View>
         )}
-        <UndoBars bottom={isListExpanded && run.trip ? 0 : panelHeight + MAP_LOGO_HEIGHT} />
+        {/* It floats, so no control moves. On the map it is at the top, clear of the bus and speed. */}
+        <View
+          style={[
+            styles.undoFrame,
+            isListExpanded && run.trip
+              ? styles.undoOverList
+              : { top: cornerHeight, right: MAP_CONTROLS_WIDTH },
+          ]}
+        >
+          {undoBars}
+        </View>
       </View>
       {controls}
     </View>
@@ -92,7 +112,9 @@ export function PortraitLayout({ run, controls }: { run: ActiveRun; controls: Re
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   mapArea: { flex: 1, overflow: 'hidden' },
-  mapCorner: { marginRight: TARGET_SIZES.minimum + SPACING.lg, pointerEvents: 'none' },
+  mapCorner: { marginRight: MAP_CONTROLS_WIDTH, pointerEvents: 'none' },
+  undoFrame: { position: 'absolute', left: SPACING.md, pointerEvents: 'box-none' },
+  undoOverList: { right: SPACING.md, bottom: 0, alignItems: 'center' },
   totalsPanel: {
     position: 'absolute',
     bottom: 0,

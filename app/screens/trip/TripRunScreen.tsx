@@ -14,6 +14,7 @@ import { EndTripSheet } from './EndTripSheet';
 import { LandscapeLayout } from './LandscapeLayout';
 import { PortraitLayout } from './PortraitLayout';
 import { TripControls, type TripSheet } from './TripControls';
+import { UndoBars } from './UndoBars';
 
 /** Each part subscribes to the state that it shows, so a tap or a fix renders only that part. */
 export function TripRunScreen({ navigation }: RootScreenProps<'TripRun'>) {
@@ -34,7 +35,11 @@ export function TripRunScreen({ navigation }: RootScreenProps<'TripRun'>) {
       {isFocused && !isLandscape && <StatusBar style="light" />}
       {run && (
         <>
-          <Layout run={run} controls={<TripControls onOpenSheet={setOpenSheet} />} />
+          <Layout
+            run={run}
+            controls={<TripControls onOpenSheet={setOpenSheet} />}
+            undoBars={<UndoBars isFareSheetOpen={openSheet === 'fare'} />}
+          />
           {/* Outside the layout, so that a rotation leaves a sheet open. */}
           <FareSheet isOpen={openSheet === 'fare'} onClose={closeSheet} />
           <EndTripSheet run={run} isOpen={openSheet === 'endTrip'} onClose={closeSheet} />

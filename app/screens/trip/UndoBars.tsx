@@ -7,25 +7,16 @@ import { StopUndoBar } from './stops/StopUndoBar';
 
 const MAX_BAR_WIDTH = 480;
 
-/** Floats `bottom` dp above its parent's bottom edge, so that no control moves to make room. */
-export function UndoBars({ bottom, left = 0 }: { bottom: number; left?: number }) {
+/** While the fare sheet is open, it shows the undo bar for fares itself. */
+export function UndoBars({ isFareSheetOpen }: { isFareSheetOpen: boolean }) {
   return (
-    <View style={[styles.frame, { bottom, left }]}>
-      <View style={styles.bars}>
-        <StopUndoBar />
-        <CountUndoBar kinds={['board', 'alight']} />
-      </View>
+    <View style={styles.bars}>
+      <StopUndoBar />
+      <CountUndoBar kinds={isFareSheetOpen ? ['board', 'alight'] : ['board', 'alight', 'fare']} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    position: 'absolute',
-    right: 0,
-    alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-    pointerEvents: 'box-none',
-  },
   bars: { width: '100%', maxWidth: MAX_BAR_WIDTH, gap: SPACING.sm, pointerEvents: 'box-none' },
 });

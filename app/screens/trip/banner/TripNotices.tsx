@@ -35,6 +35,6 @@ export function TripNotices() {
 }
 
 const styles = StyleSheet.create({
-  column: { alignItems: 'flex-start', gap: SPACING.sm, marginTop: SPACING.md },
-  notice: { borderRadius: RADII.input, boxShadow: FLOATING_SHADOW },
+  column: { alignItems: 'flex-start', marginTop: SPACING.md },
+  notice: { marginBottom: SPACING.sm, borderRadius: RADII.input, boxShadow: FLOATING_SHADOW },
 });

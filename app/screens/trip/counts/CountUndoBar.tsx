@@ -1,10 +1,11 @@
+import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { CountEventRecord, FareType } from '@/api/types';
 import { UndoBar } from '@/components/UndoBar';
 import { UNDO_WINDOW_MS } from '@/constants/timing';
-import { useAgency, useDriverServices } from '@/context/services';
+import { useAgency, useDriverServices, useServices } from '@/context/services';
 
 interface CountUndoBarProps {
   kinds: CountEventRecord['kind'][];
@@ -13,16 +14,22 @@ interface CountUndoBarProps {
 
 /** Offers to undo the last count, if it is of one of `kinds`, while that is possible. */
 export function CountUndoBar({ kinds, style }: CountUndoBarProps) {
+  const event = useStore(useDriverServices().counts.store, (state) => state.undoableCount);
+  if (!event || !kinds.includes(event.kind)) return null;
+  return <EventUndoBar key={event.id} event={event} style={style} />;
+}
+
+function EventUndoBar({ event, style }: { event: CountEventRecord; style?: ViewStyle }) {
   const { counts } = useDriverServices();
   const { fareTypes } = useAgency();
-  const event = useStore(counts.store, (state) => state.undoableCount);
-  if (!event || !kinds.includes(event.kind)) return null;
+  const { getNowMs } = useServices();
+  // A fare's bar mounts again when its sheet closes, part of the way through the undo window.
+  const [remainingMs] = useState(() => Date.parse(event.recordedAt) + UNDO_WINDOW_MS - getNowMs());
 
   return (
     <UndoBar
-      key={event.id}
       message={describeCount(event, fareTypes)}
-      durationMs={UNDO_WINDOW_MS}
+      durationMs={Math.max(0, remainingMs)}
       onUndo={counts.undoLastCount}
       style={style}
     />

@@ -10,6 +10,9 @@ import { FLOATING_SHADOW, SPACING, TARGET_SIZES } from '@/constants/theme';
 import { useDriverServices } from '@/context/services';
 import { useAppTheme } from '@/context/theme';
 
+/** The column of map buttons, with its margins. */
+export const MAP_CONTROLS_WIDTH = TARGET_SIZES.minimum + 2 * SPACING.md;
+
 interface MapControlsProps {
   isOverview: boolean;
   /** Absent when there is no route to show. */

@@ -17,7 +17,7 @@ import { SpeedIndicator } from './SpeedIndicator';
 import { useCameraMode } from './useCameraMode';
 
 /** The strip along the map's bottom edge that holds the renderer's logo and the data credit. */
-export const MAP_LOGO_HEIGHT = 32;
+const MAP_LOGO_HEIGHT = 32;
 
 interface TripMapProps {
   run: ActiveRun;

@@ -1,6 +1,8 @@
+import { buildRoute, createVehicle } from '@/dev/replay/scenario';
+import { STRAIGHT_SHAPE, trackTrip } from '@/dev/replay/scenarioRoutes';
 import type { ScheduleStatus } from '@/services/trip/stopProgress';
 
-import { describeSchedule } from './stopLabels';
+import { describeSchedule, getDistanceToNextStopM } from './stopLabels';
 
 test.each<[ScheduleStatus, string]>([
   [{ kind: 'on_time' }, 'On time'],
@@ -11,4 +13,11 @@ test.each<[ScheduleStatus, string]>([
   [{ kind: 'countdown', departsInMs: 44_200 }, 'In 45 s'],
 ])('%j reads "%s"', (status, expectedLabel) => {
   expect(describeSchedule(status, 'America/Regina')?.label).toBe(expectedLabel);
+});
+
+test('a stop 40 m from the shape is 40 m away when the bus is level with it', () => {
+  const route = buildRoute(STRAIGHT_SHAPE, [[40, 500]]);
+  const { state } = trackTrip(route, createVehicle([0, 0]).driveThrough([[0, 500]]));
+
+  expect(getDistanceToNextStopM(route, state, { mode: 'unavailable' })).toBeCloseTo(40, 0);
 });
