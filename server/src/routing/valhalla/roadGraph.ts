@@ -99,6 +99,7 @@ export function createRoadGraph(actor: Actor): RoadGraph {
         exclude_locations: query.excludedPoints.map((point) => ({
           ...formatWaypoint({ point }),
           node_snap_tolerance: 0,
+          minimum_reachability: 0,
         })),
       })) as RouteResponse;
       return { status: 'found', route: parseRoute(response.routes[0]) };
