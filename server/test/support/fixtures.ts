@@ -8,7 +8,7 @@ import { vehicles, vehicleTypes } from '../../src/vehicles/tables.js';
 
 export const TEST_JWT_SECRET = 'test-only-secret-0123456789-abcdefghijklmnop';
 export const TEST_PASSWORD = 'correct horse battery';
-const testPasswordHash = await hashPassword(TEST_PASSWORD);
+const testPasswordHash = hashPassword(TEST_PASSWORD);
 
 type FixtureContext = Pick<Dependencies, 'database' | 'tokens'>;
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
@@ -52,7 +52,7 @@ export async function createTestUser(
     normalizedEmployeeId: normalizeEmployeeId(employeeId),
     displayName: 'Dana Reyes',
     role: 'driver' as const,
-    passwordHash: testPasswordHash,
+    passwordHash: await testPasswordHash,
     mustSetPassword: false,
     ...overrides,
   };
