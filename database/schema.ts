@@ -180,7 +180,11 @@ export const outbox = sqliteTable(
     isDeferred: flag().default(false),
     rejectionReason: text(),
   },
-  (table) => [index('outbox_by_driver').on(table.driverId)],
+  (table) => [
+    index('outbox_by_driver').on(table.driverId),
+    // Covers the queue summary, so that it never reads the records.
+    index('outbox_by_type').on(table.driverId, table.type, table.rejectionReason, table.itemId),
+  ],
 );
 
 /** Samples that the server does not have yet. */

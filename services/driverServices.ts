@@ -80,7 +80,7 @@ export function createDriverServices(
     outbox: createOutbox({
       database,
       driverId: driver.id,
-      onEnqueued: () => void sync.uploadIfDue(),
+      onEnqueued: () => sync.handleQueueChange(),
     }),
   };
 

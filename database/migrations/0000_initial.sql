@@ -80,6 +80,7 @@ CREATE TABLE `outbox` (
 );
 --> statement-breakpoint
 CREATE INDEX `outbox_by_driver` ON `outbox` (`driver_id`);--> statement-breakpoint
+CREATE INDEX `outbox_by_type` ON `outbox` (`driver_id`,`type`,`rejection_reason`,`item_id`);--> statement-breakpoint
 CREATE TABLE `photo_files` (
 	`file_name` text PRIMARY KEY NOT NULL,
 	`shift_id` text NOT NULL,

@@ -67,7 +67,13 @@ export function createSyncService(scope: DriverScope, options: SyncOptions) {
 
   /** Uploads whatever is not waiting out a backoff. */
   async function uploadIfDue() {
-    await Promise.all([...loops.map((loop) => loop.uploadIfDue()), refreshSummary()]);
+    await Promise.all(loops.map((loop) => loop.uploadIfDue()));
+  }
+
+  /** The summary scans the queue, so it follows the driver's actions and a timer, not samples. */
+  function handleQueueChange() {
+    void uploadIfDue();
+    void refreshSummary();
   }
 
   /** Resets the backoff, uploads everything and reads the server's state. */
@@ -80,6 +86,7 @@ export function createSyncService(scope: DriverScope, options: SyncOptions) {
   return {
     store,
     refreshSummary,
+    handleQueueChange,
     uploadIfDue,
     uploadNow,
 
@@ -94,7 +101,7 @@ export function createSyncService(scope: DriverScope, options: SyncOptions) {
     },
 
     start() {
-      pollTimer = setInterval(() => void uploadIfDue(), POLL_INTERVAL_MS / 2);
+      pollTimer = setInterval(handleQueueChange, POLL_INTERVAL_MS / 2);
     },
 
     stop() {
