@@ -24,7 +24,7 @@ export function TopBar({ title, subtitle, onBack, action }: TopBarProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { hasSosButton } = useScreenChrome();
-  const { sosFrame, topBarHeight } = useWindowLayout();
+  const { sosFrame, topBarHeight, isTablet } = useWindowLayout();
   const sideWidth = hasSosButton ? sosFrame.width + sosFrame.right + SPACING.xs : BUTTON_SLOT_WIDTH;
   return (
     <View
@@ -58,7 +58,7 @@ export function TopBar({ title, subtitle, onBack, action }: TopBarProps) {
             color="textSecondary"
             align="center"
             numberOfLines={1}
-            maxScale={TEXT_SCALES.large}
+            maxScale={isTablet ? TEXT_SCALES.large : 1}
           >
             {subtitle}
           </AppText>

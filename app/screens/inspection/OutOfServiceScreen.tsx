@@ -49,12 +49,7 @@ export function OutOfServiceScreen({ navigation }: RootScreenProps<'OutOfService
   );
 
   return (
-    <ScreenFrame
-      title={`Bus ${vehicle.fleetNumber}`}
-      onBack={navigation.goBack}
-      footer={footer}
-      hasFooterBorder={false}
-    >
+    <ScreenFrame title={`Bus ${vehicle.fleetNumber}`} onBack={navigation.goBack} footer={footer}>
       <EmptyState
         isProminent
         tone="error"

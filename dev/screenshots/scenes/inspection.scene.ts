@@ -16,6 +16,7 @@ scene('inspection', async ({ page, driver, capture }) => {
   await capture('inspection', { isMainScreen: true });
 
   await getButton(page, 'Camera').click();
+  await expect(getButton(page, /^View photo/)).toBeVisible();
   await capture('inspection-photo');
 });
 

@@ -25,7 +25,8 @@ import {
 import { RAIL_WIDTH, StopRail } from './StopRail';
 
 const ROW_MARGINS = 2 * SPACING.gutter + RAIL_WIDTH + 2 * SPACING.sm;
-const CHIP_PADDING = 30;
+/** The chip's padding and gap, and room for a short name of wide letters. */
+const CHIP_PADDING = 42;
 const BUTTON_PADDING = 2 * SPACING.md;
 
 interface CurrentStopRowProps {
@@ -68,7 +69,7 @@ export function CurrentStopRow({ run, stopIndex, width, onOpenList }: CurrentSto
   // In landscape this row is the only view of the schedule, so it shows both button and chip.
   const chip =
     !buttonLabel || (isLandscape && canSkip) ? describeSchedule(schedule, agency.timezone) : null;
-  const chipWidth = chip ? estimateTextWidth(chip.label, 'body', textScale) + CHIP_PADDING : 0;
+  const chipWidth = chip ? estimateTextWidth(chip.label, 'subtitle', textScale) + CHIP_PADDING : 0;
 
   // The chip is beside the text if the name and the detail fit next to it, and otherwise under it.
   const textWidth = width - ROW_MARGINS - buttonWidth;
