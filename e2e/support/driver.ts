@@ -10,7 +10,7 @@ import { getButton, getField } from './controls';
 import type { Device } from './device';
 import type { Dispatcher } from './dispatcher';
 
-interface DriverContext {
+interface DriverFixtures {
   page: Page;
   device: Device;
   account: TestAccount;
@@ -35,7 +35,7 @@ const DEFECT_NOTE = 'Does not work when tested.';
 export type Driver = ReturnType<typeof createDriver>;
 
 /** The steps of a driver's day, taken through the screens. */
-export function createDriver({ page, device, account, dispatcher, stack }: DriverContext) {
+export function createDriver({ page, device, account, dispatcher, stack }: DriverFixtures) {
   let hasSetPassword = false;
 
   async function submitCredentials(password: string, employeeId = account.employeeId) {

@@ -1,3 +1,4 @@
+import { formatCount } from '@/utils/text';
 import { METERS_PER_FOOT, METERS_PER_MILE, roundToStep, type Units } from '@/utils/units';
 
 import type { CourseProgress } from './course';
@@ -7,23 +8,18 @@ export const ROUTING_UNAVAILABLE_PHRASE = 'Off route. Directions are unavailable
 
 const QUARTER_MILE_PHRASES = ['a quarter mile', 'half a mile', 'three quarters of a mile'];
 
-function formatQuantity(value: number, unit: string): string {
-  return `${value} ${unit}${value === 1 ? '' : 's'}`;
-}
-
 export function formatSpokenDistance(distanceM: number, units: Units): string {
   if (units === 'metric') {
     const roundedM = Math.max(50, roundToStep(distanceM, distanceM < 500 ? 50 : 100));
     return roundedM < 1000
-      ? formatQuantity(roundedM, 'meter')
-      : formatQuantity(roundToStep(distanceM / 1000, 0.5), 'kilometer');
+      ? formatCount(roundedM, 'meter')
+      : formatCount(roundToStep(distanceM / 1000, 0.5), 'kilometer');
   }
   const feet = Math.max(100, roundToStep(distanceM / METERS_PER_FOOT, 100));
   if (feet <= 1000) return `${feet} feet`;
   const miles = distanceM / METERS_PER_MILE;
   return (
-    QUARTER_MILE_PHRASES[Math.round(miles * 4) - 1] ??
-    formatQuantity(roundToStep(miles, 0.5), 'mile')
+    QUARTER_MILE_PHRASES[Math.round(miles * 4) - 1] ?? formatCount(roundToStep(miles, 0.5), 'mile')
   );
 }
 

@@ -58,10 +58,9 @@ export function createSyncService(scope: DriverScope, options: SyncOptions) {
 
   const createLoop = (uploadBatch: () => Promise<UploadOutcome>, pauseMs?: number) =>
     createUploadLoop({ uploadBatch, pauseMs, getNowMs, onBatchEnd: () => void refreshSummary() });
-  const recordLoop = createLoop(uploadRecordBatch);
   const loops = [
     createLoop(() => uploadPositions(scope, options.onShiftClosed), POSITION_PAUSE_MS),
-    recordLoop,
+    createLoop(uploadRecordBatch),
     createLoop(() => uploadPhoto(scope)),
   ];
 
